@@ -1,0 +1,6 @@
+- ayahFrom: 1
+  ayahTo: 6
+  sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
+  textGerman: >-
+    Der Prophet sagt sich hier von der Anbetung der Götzen los. Die Wiederholung verteilt al-Dschalalain auf Gegenwart und Zukunft; angesprochen sind Menschen, von denen Allah wusste, dass sie nicht glauben würden. Den Schlussvers ordnet er der Zeit vor dem Befehl zum Kampf zu. Ibn Kathir sieht zwei Absagen: an das, was sie verehren, und an die Art ihres Gottesdienstes. Neben den letzten Vers stellt er Sure 10, Vers 41, wonach jede Seite für ihr eigenes Tun einsteht.
+  keywords: [Kafirun, Abgrenzung, Götzendienst, andere Religionen, Monotheismus, Bekenntnis, Glaubenstreue]
