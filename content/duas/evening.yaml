@@ -86,9 +86,9 @@
     - arabic: أَعُوذُ بِكَ مِنْ شَرِّ نَفْسِي
       transliteration: A‘ūdhu bika min sharri nafsī
       german: Ich suche Zuflucht bei Dir vor dem Übel meiner eigenen Seele,
-    - arabic: وَمِنْ شَرِّ الشَّيْطَانِ وَشِرْكِهِ
-      transliteration: Wamin sharri sh-shayṭāni washirkihi
-      german: vor dem Übel des Satans und seiner Verführung zur Vielgötterei
+    - arabic: وَمِنْ شَرِّ الشَّيْطَانِ وَشَرَكِهِ
+      transliteration: Wamin sharri sh-shayṭāni washarakihi
+      german: vor dem Übel des Satans und seinen Fallstricken
     - arabic: وَأَنْ أَقْتَرِفَ عَلَى نَفْسِي سُوءًا
       transliteration: Wa-an aqtarifa ‘alā nafsī sū’an
       german: und davor, mir selbst Böses anzutun

@@ -69,10 +69,10 @@
   phrases:
     - arabic: أَسْتَغْفِرُ اللَّهَ الَّذِي لَا إِلَٰهَ إِلَّا هُوَ
       transliteration: Astaghfiru llāha lladhī lā ilāha illā huwa
-      german: Ich bitte Allah um Vergebung, außer dem es keinen Gott gibt,
-    - arabic: الْحَيَّ الْقَيُّومَ وَأَتُوبُ إِلَيْهِ
-      transliteration: Al-ḥayya l-qayyūma wa-atūbu ilayhi
-      german: den Lebendigen, den Erhalter von allem, und ich kehre zu Ihm um.
+      german: Ich bitte Allah um Vergebung. Es gibt keinen Gott außer Ihm,
+    - arabic: الْحَيُّ الْقَيُّومُ وَأَتُوبُ إِلَيْهِ
+      transliteration: Al-ḥayyu l-qayyūmu wa-atūbu ilayhi
+      german: dem Lebendigen, dem Erhalter von allem, und ich kehre zu Ihm um.
 
 - id: love-of-pardon
   title: Du liebst das Verzeihen

@@ -79,10 +79,10 @@
       transliteration: Allāhumma rabba hādhihi d-da‘wati t-tāmmati waṣ-ṣalāti l-qā’imati
       german: O Allah, Herr dieses vollkommenen Rufes und des bevorstehenden Gebets,
     - arabic: آتِ مُحَمَّدًا الْوَسِيلَةَ وَالْفَضِيلَةَ
-      transliteration: Āti muḥammadan l-wasīlata wal-faḍīlata
+      transliteration: Āti muḥammadani l-wasīlata wal-faḍīlata
       german: gib Muhammad den Rang der Nähe und den Vorzug
     - arabic: وَابْعَثْهُ مَقَامًا مَحْمُودًا الَّذِي وَعَدْتَهُ
-      transliteration: Wab‘athhu maqāman maḥmūdan lladhī wa‘adtahu
+      transliteration: Wab‘athhu maqāman maḥmūdani lladhī wa‘adtahu
       german: und erwecke ihn zu der lobenswerten Stellung, die Du ihm versprochen hast.
 
 - id: way-to-mosque
