@@ -1,0 +1,28 @@
+"""The unit in which searchable text is stored and indexed."""
+
+from dataclasses import dataclass
+from enum import StrEnum, auto
+
+
+class SearchField(StrEnum):
+    BUBENHEIM = auto()
+    ABURIDA = auto()
+    NOTE = auto()
+    KEYWORDS = auto()
+    EXPLANATION = auto()
+    SUBJECTS = auto()
+
+
+@dataclass(frozen=True)
+class Passage:
+    """The text of one field for an inclusive range of verses."""
+
+    field: SearchField
+    surah: int
+    ayah_from: int
+    ayah_to: int
+    text: str
+
+    @property
+    def verse_keys(self) -> list[tuple[int, int]]:
+        return [(self.surah, ayah) for ayah in range(self.ayah_from, self.ayah_to + 1)]
