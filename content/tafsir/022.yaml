@@ -79,7 +79,7 @@
   ayahTo: 41
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Beide Kommentare nennen Vers 39 den ersten, der zum Kampf offenbart wurde. Er betrifft den Propheten und seine Gefährten, die allein wegen ihres Glaubens aus Mekka vertrieben worden waren, und begründet die Erlaubnis mit diesem Unrecht. Hielte Allah die einen nicht durch andere zurück, so Ibn Kathir, würde der Starke den Schwachen vernichten. Die bedrohten Stätten sind bei al-Dschalalain Mönchsklausen, Kirchen, Synagogen und Moscheen, mit deren Zerstörung der Gottesdienst aufhören würde. Rechtsfragen dazu gehören in die Hand von Gelehrten.
+    Vers 39 gilt in beiden Kommentaren als der erste, der zum Kampf offenbart wurde. Er betrifft den Propheten und seine Gefährten, die allein wegen ihres Glaubens aus Mekka vertrieben worden waren, und begründet die Erlaubnis mit diesem Unrecht. Hielte Allah die einen nicht durch andere zurück, so Ibn Kathir, würde der Starke den Schwachen vernichten. Die bedrohten Stätten sind bei al-Dschalalain Mönchsklausen, Kirchen, Synagogen und Moscheen, mit deren Zerstörung der Gottesdienst aufhören würde. Rechtsfragen dazu gehören in die Hand von Gelehrten.
   keywords: [Dschihad, Krieg, Selbstverteidigung, Vertreibung, Synagoge, Kirche, Moschee, Verfolgung]
 
 - ayahFrom: 42
