@@ -19,7 +19,7 @@ cards:
   - type: word
     title: Die Antwort heißt Fülle
     body: >-
-      Die kürzeste Sure setzt ein Wort dagegen, das im Koran nur hier steht: al-kawthar. Ibn Kathir leitet es von kathra ab, der großen Menge. Es bedeutet Gutes in Fülle.
+      Die kürzeste Sure setzt ein Wort dagegen, das im Koran nur hier steht: al-Kauthar. Ibn Kathir leitet es von kathra ab, der großen Menge. Es bedeutet Gutes in Fülle.
     refs:
       - { surah: 108, ayah: 1, wordFrom: 3, wordTo: 3 }
 

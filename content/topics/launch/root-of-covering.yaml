@@ -44,7 +44,7 @@ cards:
   - type: verseLink
     title: Die kuffār auf dem Feld
     body: >-
-      In 57:20 freuen sich kuffār über das, was nach dem Regen wächst. Ibn Kathir erklärt das Wort hier mit „Bauern“, also Menschen, die Saat mit Erde bedecken, und vergleicht die Ungläubigen mit ihnen. As-Sa‘di dagegen bleibt bei „Ungläubige“, wie das Wort in 2:6 gebraucht wird.
+      In 57:20 freuen sich kuffār über das, was nach dem Regen wächst. Ibn Kathir erklärt das Wort hier mit „Bauern“: Wie ihnen die Saat gefalle, so gefalle den Ungläubigen das Diesseits. Zur Wurzel passt das, denn wer sät, deckt Körner mit Erde zu. As-Sa‘di bleibt dagegen bei der Bedeutung „Ungläubige“.
     refs:
       - { surah: 57, ayah: 20 }
       - { surah: 2, ayah: 6 }

@@ -6,7 +6,6 @@ premium: false
 version: 1
 coverText: ش ك ر
 sourceNames:
-  - Tafsir al-Dschalalain
   - Tafsir Ibn Kathir
   - Tafsir as-Sa‘di
   - Sunan Abi Dawud 4811

@@ -56,7 +56,7 @@ cards:
       Ṣabr heißt, sich selbst zu halten. Dazu gehört auch, etwas Gutes zu Ende zu bringen, obwohl es anstrengt.
 
   - type: verseLink
-    title: Klagen ist erlaubt
+    title: Geduld und Klage
     body: >-
       Als Yaqub seinen Sohn verliert, nimmt er sich „schöne Geduld“ vor. Später klagt er Allah seinen Kummer. Für as-Sa‘di ist das kein Widerspruch: Die Klage vor dem Schöpfer hebt die schöne Geduld nicht auf.
     refs:

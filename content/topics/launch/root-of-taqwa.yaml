@@ -12,7 +12,7 @@ sourceNames:
   - Quranic Arabic Corpus
 cards:
   - type: word
-    title: Furcht steht hier nicht
+    title: Mehr als Furcht
     body: >-
       Die muttaqīn heißen auf Deutsch meist „die Gottesfürchtigen“. Doch ihre Wurzel bedeutet nicht Angst. Ibn Kathir führt das Wort taqwā auf wiqāya zurück, den Schutz: Man hütet sich vor etwas, das schadet.
     refs:

@@ -26,7 +26,7 @@ cards:
       - { surah: 31, ayah: 34, wordFrom: 3, wordTo: 23 }
 
   - type: text
-    title: Vom Weltende bis zu deinem Morgen
+    title: Vom Weltende bis zum nächsten Tag
     body: >-
       Die Reihe beginnt bei der letzten Stunde, geht weiter zum Regen und zum Kind im Mutterleib. Dann wird sie persönlich: was du morgen erwirbst und wo du sterben wirst. Nach Ibn Kathir weiß davon niemand etwas, solange Allah es ihn nicht wissen lässt.
 

@@ -21,7 +21,7 @@ cards:
   - type: verseLink
     title: Ohne Ausnahme
     body: >-
-      So ist es im ganzen Koran. Das Wort ẓulumāt kommt 23-mal vor, immer in der Mehrzahl. Das Wort nūr kommt 43-mal vor, und kein einziges Mal ist von „Lichtern“ die Rede.
+      So ist es im ganzen Koran. Das Wort ẓulumāt kommt 23-mal vor, immer in der Mehrzahl. Das Wort nūr kommt 43-mal vor, und jedes Mal steht es in der Einzahl.
     refs:
       - { surah: 2, ayah: 257 }
       - { surah: 6, ayah: 1 }
