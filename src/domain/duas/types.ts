@@ -1,0 +1,35 @@
+export const DUA_CATEGORIES = [
+  'morning',
+  'evening',
+  'in-prayer',
+  'after-prayer',
+  'sleep',
+  'food',
+  'home-mosque',
+  'travel',
+  'distress',
+  'illness-grief',
+  'forgiveness',
+  'family',
+  'knowledge',
+  'quran',
+] as const;
+
+export type DuaCategory = (typeof DUA_CATEGORIES)[number];
+
+export interface DuaText {
+  arabic: string;
+  transliteration: string;
+  german: string;
+}
+
+export interface Dua extends DuaText {
+  id: string;
+  category: DuaCategory;
+  title: string;
+  occasion: string;
+  sourceNote: string;
+  premium: boolean;
+  repeatCount: number;
+  phrases: DuaText[];
+}
