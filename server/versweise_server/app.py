@@ -33,6 +33,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         exception_handlers={
             RequestValidationError: handle_validation_error,
             SQLAlchemyError: handle_database_error,
+            TimeoutError: handle_database_error,
         },
         # OpenTelemetry spans and log records can contain client addresses and query strings.
         telemetry={"tracing": False, "logs": False},

@@ -36,9 +36,7 @@ RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(
-        env_file=ENV_FILE, env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
-    )
+    model_config = SettingsConfigDict(env_file=ENV_FILE, extra="ignore", hide_input_in_errors=True)
 
     database_url: DatabaseUrl = DEFAULT_DATABASE_URL
     cors_origins: list[str] = []

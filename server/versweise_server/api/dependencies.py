@@ -4,8 +4,11 @@ from collections.abc import AsyncIterator
 from datetime import UTC, datetime
 from typing import Annotated
 
+import anyio
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+
+CHECKOUT_TIMEOUT_SECONDS = 2
 
 
 async def get_current_time() -> datetime:
@@ -14,8 +17,14 @@ async def get_current_time() -> datetime:
 
 async def get_connection(request: Request) -> AsyncIterator[AsyncConnection]:
     engine: AsyncEngine = request.state.engine
-    async with engine.connect() as connection:
+    # The pool's pre-ping has no timeout of its own. Unlike asyncio.timeout, anyio also interrupts
+    # psycopg's attempt to cancel the ping, which blocks for 10 s on an unresponsive database.
+    with anyio.fail_after(CHECKOUT_TIMEOUT_SECONDS):
+        connection = await engine.connect()
+    try:
         yield connection
+    finally:
+        await connection.close()
 
 
 CurrentTime = Annotated[datetime, Depends(get_current_time)]

@@ -35,7 +35,7 @@ async def handle_validation_error(_: Request, error: RequestValidationError) -> 
     return JSONResponse({"detail": details}, status.HTTP_422_UNPROCESSABLE_CONTENT)
 
 
-async def handle_database_error(_: Request, error: SQLAlchemyError) -> JSONResponse:
+async def handle_database_error(_: Request, error: SQLAlchemyError | TimeoutError) -> JSONResponse:
     # Driver messages can contain statement parameters, so only the class name is logged.
     logger.error("Database request failed: %s", type(error.__cause__ or error).__name__)
     return JSONResponse(

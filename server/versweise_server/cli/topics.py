@@ -12,10 +12,8 @@ from versweise_server.cli.errors import load_settings, report_errors
 from versweise_server.database.engine import run_in_transaction
 from versweise_server.iso_week import get_week
 from versweise_server.paths import CORPUS_FILE, TOPICS_DIRECTORY
-from versweise_server.search.corpus import read_corpus
 from versweise_server.topics import catalog, importer
 from versweise_server.topics.files import TopicFile, find_topic_paths, read_topic_files
-from versweise_server.topics.references import ReferenceValidator
 
 PathsArgument = Annotated[
     list[Path] | None,
@@ -80,8 +78,7 @@ def withdraw_topic(topic_id: str) -> None:
 
 def _read_files(paths: list[Path] | None, corpus_file: Path) -> list[TopicFile]:
     topic_paths = find_topic_paths(paths or [TOPICS_DIRECTORY])
-    corpus = asyncio.run(read_corpus(corpus_file))
-    return asyncio.run(read_topic_files(topic_paths, ReferenceValidator(corpus.verses)))
+    return asyncio.run(read_topic_files(topic_paths, corpus_file))
 
 
 def _get_current_week() -> str:

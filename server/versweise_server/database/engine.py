@@ -11,7 +11,6 @@ Arguments = TypeVarTuple("Arguments")
 Result = TypeVar("Result")
 
 POOL_SIZE = 10
-POOL_TIMEOUT_SECONDS = 2
 API_STATEMENT_TIMEOUT_MS = 3_000
 COMMAND_STATEMENT_TIMEOUT_MS = 60_000
 
@@ -31,7 +30,6 @@ def create_api_engine(database_url: URL) -> AsyncEngine:
         isolation_level="AUTOCOMMIT",
         pool_size=POOL_SIZE,
         max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         hide_parameters=True,
         connect_args=_build_connect_args(API_STATEMENT_TIMEOUT_MS),

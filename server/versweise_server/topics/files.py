@@ -4,13 +4,15 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from pydantic import ValidationError
-from ruamel.yaml import YAML, YAMLError
+from ruamel.yaml import YAML
+from ruamel.yaml.error import YAMLError
 from ruamel.yaml.reader import ReaderError
 
 from versweise_server.content_errors import ContentError, convert_validation_error
 from versweise_server.content_files import read_content_file
 from versweise_server.covers.files import read_cover
 from versweise_server.covers.schemas import Cover
+from versweise_server.search.corpus import read_corpus
 from versweise_server.topics.file_schema import TopicDocument
 from versweise_server.topics.references import ReferenceValidator
 from versweise_server.topics.schemas import Topic
@@ -36,8 +38,10 @@ def find_topic_paths(paths: list[Path]) -> list[Path]:
     return sorted(topic_paths)
 
 
-async def read_topic_files(paths: list[Path], validator: ReferenceValidator) -> list[TopicFile]:
+async def read_topic_files(paths: list[Path], corpus_file: Path) -> list[TopicFile]:
     """Read every file, or raise one ContentError with the problems of all files."""
+    corpus = await read_corpus(corpus_file)
+    validator = ReferenceValidator(corpus.verses)
     files_by_id: dict[str, TopicFile] = {}
     problems: list[str] = []
     for path in paths:
