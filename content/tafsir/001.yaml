@@ -20,5 +20,5 @@
   ayahTo: 7
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Auf das Lob folgt die Bitte. Der gerade Weg ist nach Ibn Kathir der klare Weg ohne Krümmung: Allah und dem Gesandten zu folgen. Wer Gunst empfangen hat, sagt Vers 4:69: die Propheten, die Wahrhaftigen, die Märtyrer und die Rechtschaffenen. Davon werden zwei Abwege unterschieden. Zorn erregt, wer die Wahrheit kennt und sich dennoch abwendet; in die Irre geht, wem das Wissen fehlt. Beide Kommentare beziehen das Erste auf die Juden und das Zweite auf die Christen. Der Vers selbst nennt keine Gemeinschaft beim Namen.
+    Auf das Lob folgt die Bitte. Der gerade Weg ist nach Ibn Kathir der klare Weg ohne Krümmung: Allah und dem Gesandten zu folgen. Wer Gunst empfangen hat, sagt Vers 4:69: die Propheten, die Wahrhaftigen, die Märtyrer und die Rechtschaffenen. Davon werden zwei Abwege unterschieden. Zorn erregt, wer die Wahrheit kennt und sich dennoch abwendet; in die Irre geht, wem das Wissen fehlt. Die beiden klassischen Kommentare beziehen das Erste auf die Juden und das Zweite auf die Christen; Ibn Kathir stützt sich dafür unter anderem auf ein überliefertes Wort des Propheten an Adi ibn Hatim. Der Vers selbst nennt keine Gemeinschaft beim Namen.
   keywords: [Rechtleitung, Orientierung, richtiger Weg, Bittgebet, Fatiha, Führung, Vorbilder, Irrweg]
