@@ -193,7 +193,7 @@
     - arabic: اِسْتَدْرَجَ
       transliteration: istadraja
       partOfSpeech: verb
-      meanings: [schrittweise ins Verderben führen]
+      meanings: [schrittweise führen, allmählich ins Verderben führen]
       stems: [yastadrij]
 
 - root: درر

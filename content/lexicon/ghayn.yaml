@@ -661,7 +661,7 @@
     - arabic: اِسْتَغْنَى
       transliteration: istaghnā
       partOfSpeech: verb
-      meanings: [sich für unbedürftig halten, nicht bedürfen]
+      meanings: [sich selbst genügen, sich für unbedürftig halten, nicht bedürfen]
       stems: [staghn]
     - arabic: غَنِيَ
       transliteration: ghaniya

@@ -1,9 +1,9 @@
 - root: null
   lemmas:
-    - arabic: مِن
+    - arabic: مِنْ
       transliteration: min
       partOfSpeech: preposition
-      meanings: [von, aus, unter]
+      meanings: [von, 'aus, unter', irgendein (nach Verneinung)]
       stems: [min, mina]
     - arabic: فِي
       transliteration: fī
@@ -13,14 +13,14 @@
     - arabic: عَلَى
       transliteration: ‘alā
       partOfSpeech: preposition
-      meanings: [auf, über, gegen]
+      meanings: [auf, 'über, gegen', jemandem (auferlegt)]
       stems: [‘alā, ‘alay, fa‘alā]
     - arabic: إِلَى
       transliteration: ilā
       partOfSpeech: preposition
       meanings: [zu, nach, bis]
       stems: [’ilā, ’ilay]
-    - arabic: عَن
+    - arabic: عَنْ
       transliteration: ‘an
       partOfSpeech: preposition
       meanings: [von, über, weg von]
@@ -50,7 +50,7 @@
       partOfSpeech: preposition
       meanings: ['von dem, was', woraus, weil]
       stems: [mimma, mimmā]
-    - arabic: مِمَّن
+    - arabic: مِمَّنْ
       transliteration: mimman
       partOfSpeech: preposition
       meanings: ['von denen, die', als wer]
@@ -85,17 +85,17 @@
       partOfSpeech: particle
       meanings: [dass, weil]
       stems: [’ann, ’anna, ’annā]
-    - arabic: أَن
+    - arabic: أَنْ
       transliteration: an
       partOfSpeech: particle
-      meanings: [dass, zu, damit]
+      meanings: [dass, 'zu, damit', weil]
       stems: [’an, ’ani]
-    - arabic: إِن
+    - arabic: إِنْ
       transliteration: in
       partOfSpeech: particle
       meanings: [wenn, nicht, wahrlich]
       stems: [’in, ’ini]
-    - arabic: لَئِن
+    - arabic: لَئِنْ
       transliteration: la’in
       partOfSpeech: particle
       meanings: ['wahrlich, wenn']
@@ -105,27 +105,27 @@
       partOfSpeech: particle
       meanings: [dann, hierauf]
       stems: [thumma]
-    - arabic: أَو
+    - arabic: أَوْ
       transliteration: aw
       partOfSpeech: particle
       meanings: [oder]
       stems: [’aw, ’awi]
-    - arabic: أَم
+    - arabic: أَمْ
       transliteration: am
       partOfSpeech: particle
       meanings: [oder, oder etwa]
       stems: [’am, ’ami]
-    - arabic: لَم
+    - arabic: لَمْ
       transliteration: lam
       partOfSpeech: particle
       meanings: [nicht (Vergangenheit)]
       stems: [lam, ’illam]
-    - arabic: لَن
+    - arabic: لَنْ
       transliteration: lan
       partOfSpeech: particle
       meanings: [niemals, nicht (Zukunft)]
       stems: [lan, ’allan]
-    - arabic: قَد
+    - arabic: قَدْ
       transliteration: qad
       partOfSpeech: particle
       meanings: [bereits, wahrlich, wohl]
@@ -135,7 +135,7 @@
       partOfSpeech: particle
       meanings: [bis, als schließlich, sogar]
       stems: [ḥattā]
-    - arabic: بَل
+    - arabic: بَلْ
       transliteration: bal
       partOfSpeech: particle
       meanings: [vielmehr, 'nein, sondern']
@@ -145,7 +145,7 @@
       partOfSpeech: particle
       meanings: [doch, ja doch]
       stems: [balā]
-    - arabic: لَو
+    - arabic: لَوْ
       transliteration: law
       partOfSpeech: particle
       meanings: [wenn, wenn doch, auch wenn]
@@ -170,7 +170,7 @@
       partOfSpeech: particle
       meanings: [dass, dass nur]
       stems: [’annamā]
-    - arabic: هَل
+    - arabic: هَلْ
       transliteration: hal
       partOfSpeech: particle
       meanings: [(Fragewort), etwa, ob]
@@ -210,7 +210,7 @@
       partOfSpeech: particle
       meanings: [wenn, entweder … oder]
       stems: [’immā]
-    - arabic: أَمَّن
+    - arabic: أَمَّنْ
       transliteration: amman
       partOfSpeech: particle
       meanings: [oder wer]
@@ -245,7 +245,7 @@
       partOfSpeech: particle
       meanings: [wie, so wie]
       stems: [kamā]
-    - arabic: كَي
+    - arabic: كَيْ
       transliteration: kay
       partOfSpeech: particle
       meanings: [damit]
@@ -265,7 +265,7 @@
       partOfSpeech: particle
       meanings: [nicht mehr]
       stems: [lāta]
-    - arabic: نَعَم
+    - arabic: نَعَمْ
       transliteration: na‘am
       partOfSpeech: particle
       meanings: [ja]
@@ -310,7 +310,7 @@
       partOfSpeech: adverb
       meanings: [wenn, als, da (plötzlich)]
       stems: [’idhā]
-    - arabic: إِذ
+    - arabic: إِذْ
       transliteration: idh
       partOfSpeech: adverb
       meanings: [als, da, wenn]

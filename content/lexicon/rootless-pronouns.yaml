@@ -15,12 +15,12 @@
       partOfSpeech: pronoun
       meanings: [was]
       stems: [mādhā, ’ammādhā]
-    - arabic: مَن
+    - arabic: مَنْ
       transliteration: man
       partOfSpeech: pronoun
       meanings: [wer, wen, 'derjenige, der']
       stems: [man, mani]
-    - arabic: كَم
+    - arabic: كَمْ
       transliteration: kam
       partOfSpeech: pronoun
       meanings: [wie viele, wie lange]
@@ -35,7 +35,7 @@
       partOfSpeech: pronoun
       meanings: [welcher, wer von]
       stems: [’ayya, ’ayyi, ’ayyu, ’ayyan, ’ayyamā, ’ayyyikumu]
-    - arabic: كَأَيِّن
+    - arabic: كَأَيِّنْ
       transliteration: ka’ayyin
       partOfSpeech: pronoun
       meanings: [wie viele]
@@ -120,7 +120,7 @@
       partOfSpeech: pronoun
       meanings: [sie, es]
       stems: [hiya, hiyah]
-    - arabic: هُم
+    - arabic: هُمْ
       transliteration: hum
       partOfSpeech: pronoun
       meanings: [sie (Mehrzahl)]
@@ -140,7 +140,7 @@
       partOfSpeech: pronoun
       meanings: [du]
       stems: [’anta]
-    - arabic: أَنْتُم
+    - arabic: أَنْتُمْ
       transliteration: antum
       partOfSpeech: pronoun
       meanings: [ihr]

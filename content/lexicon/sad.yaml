@@ -552,7 +552,7 @@
     - arabic: صَعِقَ
       transliteration: ṣa‘iqa
       partOfSpeech: verb
-      meanings: [wie vom Blitz getroffen werden]
+      meanings: [leblos umfallen, wie vom Blitz getroffen werden]
       stems: [ṣa‘iq, yuṣ‘aq]
     - arabic: صَعِق
       transliteration: ṣa‘iq
