@@ -8,7 +8,7 @@
   ayahTo: 7
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Al-Dschalalain versteht unter der erkauften Unterhaltung Gerede, das vom Wichtigen ablenkt. Gemeint sei an-Nadr ibn al-Harith, der in al-Hira Geschichtenbücher kaufte und den Mekkanern von Persern und Römern erzählte, sodass sie dem Koran nicht mehr zuhörten. Ibn Kathir denkt mit Ibn Masud und anderen an Gesang und nennt auch Instrumente. Daneben führt er Ibn Dscharirs Deutung an: jede Rede, die von Allahs Zeichen abhält. Was daraus für Musik folgt, ist eine Frage an Gelehrte.
+    Al-Dschalalain versteht unter der erkauften Unterhaltung Gerede, das vom Wichtigen ablenkt. Gemeint sei an-Nadr ibn al-Harith, der in al-Hira Geschichtenbücher kaufte und den Mekkanern von Persern und Römern erzählte, sodass sie dem Koran nicht mehr zuhörten. Ibn Kathir bezieht das Wort wie Ibn Masud, Ibn Abbas und andere auf Gesang und nennt auch Musikinstrumente. Daneben führt er Ibn Dscharirs Deutung an: jede Rede, die von Allahs Zeichen abhält. Was daraus für Musik folgt, ist eine Frage an Gelehrte.
   keywords: [Unterhaltung, Ablenkung, Musik, Gesang, Zeitvertreib, Geschichten, Spott]
 - ayahFrom: 8
   ayahTo: 11
@@ -26,7 +26,7 @@
   ayahTo: 15
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Diese Verse sind in Luqmans Rede eingeschoben. Die Schwäche über Schwäche der Mutter erklärt al-Dschalalain mit Schwangerschaft, Wehen und Geburt. Ibn Kathir führt den Bericht des Sa‘d ibn Malik an: Seine Mutter verweigerte Essen und Trinken, um ihn vom Islam abzubringen. Er blieb bei seinem Glauben, und sie aß schließlich wieder. Auch wer seinen Eltern in einer solchen Forderung nicht folgt, soll ihnen weiter Gutes tun und den Kontakt zu ihnen pflegen.
+    Diese Verse sind in Luqmans Rede eingeschoben. Die wiederholte Schwäche der Mutter erklärt al-Dschalalain mit Schwangerschaft, Wehen und Geburt. Ibn Kathir führt den Bericht des Sa‘d ibn Malik an: Seine Mutter verweigerte Essen und Trinken, um ihn vom Islam abzubringen. Er blieb bei seinem Glauben, und sie aß schließlich wieder. Auch wer seinen Eltern in einer solchen Forderung nicht folgt, soll ihnen weiter Gutes tun und den Kontakt zu ihnen pflegen.
   keywords: [Eltern, Mutter, Schwangerschaft, Stillzeit, nichtmuslimische Eltern, Konvertiten, Familienkonflikt, Dankbarkeit]
 - ayahFrom: 16
   ayahTo: 19
