@@ -20,7 +20,7 @@
   ayahTo: 16
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Zur Mühe der Mutter zählt Ibn Kathir Übelkeit, Schwere und die Wehen. Die dreißig Monate teilt al-Dschalalain in sechs als kürzeste Schwangerschaft und den Rest als längste Stillzeit. Mit vierzig Jahren sind Kraft, Verstand und Urteil voll ausgereift. Er bezieht den Vers auf Abu Bakr, dessen Eltern und Nachkommen gläubig wurden und der neun misshandelte Gläubige aus der Sklaverei befreite. Die Zusage der Annahme und Vergebung gilt aber ebenso anderen, die so beten.
+    Zur Mühe der Mutter zählt Ibn Kathir Übelkeit, Schwere und die Wehen. Die dreißig Monate teilt al-Dschalalain in sechs als kürzeste Schwangerschaft und den Rest als längste Stillzeit. Mit vierzig Jahren sind Kraft, Verstand und Urteil voll ausgereift. Al-Dschalalain bezieht den Vers auf Abu Bakr, dessen Eltern und Nachkommen gläubig wurden und der neun misshandelte Gläubige aus der Sklaverei befreite. Die Zusage der Annahme und Vergebung gilt aber ebenso anderen, die so beten.
   keywords: [Mutter, Eltern, Schwangerschaft, Stillzeit, vierzig Jahre, Dankbarkeit, Gebet für Kinder, Abu Bakr]
 - ayahFrom: 17
   ayahTo: 20

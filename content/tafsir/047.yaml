@@ -8,7 +8,7 @@
   ayahTo: 6
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Das Zusammentreffen meint die Schlacht: Ibn Kathir liest den Vers als Anweisung für die Kriege mit den Götzendienern und datiert ihn nach Badr, al-Dschalalain auf den Tag von Uhud. Das Schlagen der Nacken steht für das Töten im Kampf. Ist der Gegner niedergerungen, soll man laut al-Dschalalain einhalten und Gefangene machen, die dann ohne Gegenleistung, gegen Lösegeld oder im Austausch freikommen. Ibn Kathir berichtet, dass die Mehrheit diese Regel für nicht aufgehoben hielt, manche Juristen aber auch Tötung oder Versklavung zuließen. Das Kriegsrecht zu beurteilen ist Aufgabe von Gelehrten. Den Gefallenen wird das Paradies zugesagt.
+    Das Zusammentreffen meint die Schlacht: Ibn Kathir liest den Vers als Anweisung für die Kriege mit den Götzendienern und datiert ihn nach Badr, al-Dschalalain auf den Tag von Uhud. Das Schlagen der Nacken steht für das Töten im Kampf. Sind viele Gegner gefallen, soll man laut al-Dschalalain einhalten und Gefangene machen, die dann ohne Gegenleistung, gegen Lösegeld oder im Austausch freikommen. Der Krieg endet für ihn, wenn die Gegner den Islam annehmen oder einen Vertrag eingehen. Ibn Kathir berichtet, dass die Mehrheit die Regel über die Gefangenen für nicht aufgehoben hielt, manche Juristen aber auch Tötung oder Versklavung zuließen. Das Kriegsrecht zu beurteilen ist Aufgabe von Gelehrten. Den gefallenen Gläubigen wird das Paradies zugesagt.
   keywords: [Krieg, Schlacht, Kriegsgefangene, Freilassung, Lösegeld, Gewalt, Märtyrer, Uhud]
 - ayahFrom: 7
   ayahTo: 11
