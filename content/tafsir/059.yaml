@@ -9,7 +9,7 @@
   ayahTo: 5
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Während der Belagerung der Banu n-Nadir ließ der Prophet Palmen fällen, um die Eingeschlossenen zu entmutigen. Sie hielten ihm vor, er verbiete doch Zerstörung. Ibn Kathir berichtet, dass auch die Muslime unsicher waren: Einige hatten gefällt, andere davon abgeraten. Der Vers erklärt für dieses Ereignis beides für erlaubt; nach al-Dschalalain hatte Allah ihnen die Wahl gelassen.
+    Während der Belagerung der Banu n-Nadir ließ der Prophet Palmen fällen, um die Eingeschlossenen zu demütigen und in Schrecken zu versetzen. Sie hielten ihm vor, er verbiete doch Zerstörung. Ibn Kathir berichtet, dass auch die Muslime unsicher waren: Einige hatten gefällt, andere davon abgeraten. Der Vers erklärt für dieses Ereignis beides für erlaubt; nach al-Dschalalain hatte Allah ihnen die Wahl gelassen.
   keywords: [Palmen, Bäume fällen, Belagerung, Banu Nadir, Krieg, Gewissensfrage]
 
 - ayahFrom: 6

@@ -9,7 +9,7 @@
   ayahTo: 8
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Die Thora zu tragen heißt, nach ihr zu handeln. Al-Dschalalain bezieht das Gleichnis auf Juden, die der darin enthaltenen Beschreibung des Propheten nicht folgten. Der Vergleichspunkt ist, Bücher bei sich zu haben und keinen Nutzen daraus zu ziehen; Ibn Kathir spricht vom Bewahren des Wortlauts ohne Verstehen und Tun. Hinter der Aufforderung, den Tod zu wünschen, steht ein Argument: Wer Allah besonders nahesteht, zieht das Jenseits vor, und dieses beginnt mit dem Tod.
+    Die Tora zu tragen heißt, nach ihr zu handeln. Al-Dschalalain bezieht das Gleichnis auf Juden zur Zeit des Propheten, die seiner darin enthaltenen Beschreibung nicht folgten. Der Vergleichspunkt ist, Bücher bei sich zu haben und keinen Nutzen daraus zu ziehen; Ibn Kathir spricht vom Bewahren des Wortlauts ohne Verstehen und Tun und wirft ihnen auch vor, die Schrift umgedeutet und verändert zu haben. In der Aufforderung, den Tod zu wünschen, sieht al-Dschalalain ein Argument: Wer Allah besonders nahesteht, zieht das Jenseits vor, und dieses beginnt mit dem Tod. Nach Ibn Kathir sollten sie dagegen den Tod auf diejenige der beiden Seiten herabrufen, die im Irrtum ist.
   keywords: [Wissen ohne Handeln, Thora, Esel mit Büchern, Auserwähltheit, Angst vor dem Tod, Gleichnis, verstehen]
 
 - ayahFrom: 9
