@@ -37,7 +37,7 @@
   ayahTo: 47
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Das Entblößen des Schenkels versteht al-Dschalalain als Redewendung für äußerste Bedrängnis. Ibn Kathir kennt diese Deutung ebenfalls und führt zudem einen Hadith an, nach dem der Herr Seinen Schenkel enthüllt und alle Gläubigen sich niederwerfen. Den anderen wird der Rücken starr. Sie hatten nicht gebetet, als sie es noch konnten, erklärt al-Dschalalain. Bis dahin erhalten sie Aufschub. Eine Ausrede haben sie nicht, denn der Prophet verlangt für seine Botschaft keine Bezahlung.
+    Das Entblößen des Schenkels versteht al-Dschalalain als Redewendung für äußerste Bedrängnis. Ibn Kathir kennt diese Deutung ebenfalls und führt zudem einen Hadith an, nach dem der Herr Seinen Schenkel enthüllt und alle Gläubigen sich niederwerfen. Wer sich im Leben nur zum Schein niederwarf, dem wird dann der Rücken starr. Al-Dschalalain denkt an Menschen, die nicht beteten, als sie es noch konnten. Bis dahin erhalten sie Aufschub. Eine Ausrede haben sie nicht, denn der Prophet verlangt für seine Botschaft keine Bezahlung.
   keywords: [Niederwerfung, versäumtes Gebet, Jüngster Tag, Aufschub, Heuchelei, Demütigung, Gelegenheit]
 
 - ayahFrom: 48

@@ -9,7 +9,7 @@
   ayahTo: 10
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Die Frommen leiten die nach Kampfer duftende Quelle im Paradies, wohin sie wollen. Im Leben haben sie ihre Gelübde gehalten und Essen weggegeben, auf das sie selbst Lust hatten. Beim Gefangenen denkt al-Dschalalain an einen zu Recht Inhaftierten. Ibn Kathir nennt die Deutung auf Muslime und das Wort von Ibn Abbas, die Gefangenen seien damals Götzendiener gewesen. Ob die Gebenden ihren Verzicht auf Dank aussprachen oder Allah ihn in ihren Herzen wusste, wird verschieden beantwortet.
+    Die Frommen leiten die nach Kampfer duftende Quelle im Paradies, wohin sie wollen. Im Leben haben sie ihre Gelübde gehalten und Essen weggegeben, auf das sie selbst Lust hatten. Beim Gefangenen denkt al-Dschalalain an einen zu Recht Inhaftierten. Ibn Kathir nennt die Deutung auf gefangene Muslime und das Wort von Ibn Abbas, die Gefangenen seien damals Götzendiener gewesen. Ob die Gebenden ihren Verzicht auf Dank aussprachen oder Allah ihn in ihren Herzen wusste, wird verschieden beantwortet.
   keywords: [Essen teilen, Selbstlosigkeit, Gefangene, Waisenkinder, spenden, Gelübde, ohne Gegenleistung, Nächstenliebe]
 
 - ayahFrom: 11
