@@ -2,7 +2,7 @@
   ayahTo: 2
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Die Sure enthält viele Vorschriften und beginnt mit der Strafe für Unzucht. Beide Kommentare beziehen die Hiebe auf Unverheiratete und leiten für Verheiratete aus der Überlieferung die Steinigung ab. Ibn Kathir weist auf Meinungsverschiedenheiten hin, etwa über eine zusätzliche Verbannung. Untersagt ist nach ihm nicht das natürliche Mitgefühl, sondern dass der Richter deshalb die Strafe fallen lässt; es geht um Fälle, die vor die Obrigkeit gebracht wurden. Das ist die Rechtsauffassung dieser Ausleger. Voraussetzungen und heutige Bedeutung können nur qualifizierte Gelehrte beurteilen.
+    Die Sure enthält viele Vorschriften und beginnt mit der Strafe für Unzucht. Beide Kommentare beziehen die Hiebe auf Menschen, die noch nicht verheiratet waren, und leiten für Verheiratete aus der Überlieferung die Steinigung ab. Zu den Hieben kommt nach al-Dschalalain ein Jahr Verbannung; laut Ibn Kathir sieht es die Mehrheit ebenso, während Abu Hanifa das der Obrigkeit überließ. Untersagt ist nach Ibn Kathir nicht das natürliche Mitgefühl, sondern dass der Richter deshalb die Strafe fallen lässt. Er zitiert Mudschahid, der dies auf Fälle bezieht, die vor die Obrigkeit gebracht wurden. Das ist die Rechtsauffassung dieser Ausleger. Voraussetzungen und heutige Bedeutung können nur qualifizierte Gelehrte beurteilen.
   keywords: [Zina, Ehebruch, Sex vor der Ehe, Strafrecht, Hadd, Körperstrafe, Steinigung, Scharia]
 
 - ayahFrom: 3
@@ -23,7 +23,7 @@
   ayahTo: 10
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Beschuldigt ein Mann seine Frau ohne Zeugen des Ehebruchs, wie es bei einigen Gefährten vorkam, wird die Sache vor dem Richter beschworen. Seine Eide bewahren ihn laut al-Dschalalain vor der Strafe für Verleumdung, ihre Eide bewahren sie vor der Strafe für Ehebruch. Nach asch-Schafii und vielen anderen ist die Ehe damit für immer beendet, berichtet Ibn Kathir. Der offene Schlusssatz meint: Ohne Allahs Huld würde Er die Wahrheit aufdecken und sofort strafen. Ein konkreter Fall braucht rechtskundige Gelehrte.
+    Beschuldigt ein Mann seine Frau ohne Zeugen des Ehebruchs, wie es bei einigen Gefährten vorkam, wird die Sache vor dem Richter beschworen. Seine Eide bewahren ihn laut al-Dschalalain vor der Strafe für Verleumdung, ihre Eide bewahren sie vor der Strafe für Ehebruch. Nach asch-Schafii und vielen anderen ist die Ehe schon mit den Eiden des Mannes für immer beendet, berichtet Ibn Kathir. Der offene Schlusssatz meint: Ohne Allahs Huld würde Er die Wahrheit aufdecken und den Schuldigen sofort strafen. Ein konkreter Fall braucht rechtskundige Gelehrte.
   keywords: [Untreue, Fremdgehen, Verdacht, Ehekrise, Lian, Eid, Scheidung]
 
 - ayahFrom: 11
@@ -51,7 +51,7 @@
   ayahTo: 26
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    „Unachtsam“ heißen die Frauen, weil ihnen eine solche Tat nicht einmal in den Sinn kommt; al-Dschalalain denkt hier an die Frauen des Propheten. Zu Vers 26 nennt Ibn Kathir zwei Deutungen. Nach Ibn Abbas geht es um Worte: Schlechte Rede passt zu schlechten Menschen, gute zu guten. Nach anderer Ansicht geht es um Frauen und Männer: Allah hätte Aischa nicht zur Frau des Propheten gemacht, wäre sie nicht gut. Beides läuft auf ihren Freispruch hinaus.
+    „Unachtsam“ heißen die Frauen, weil ihnen eine solche Tat nicht einmal in den Sinn kommt; al-Dschalalain denkt hier an die Frauen des Propheten. Ibn Kathir hält es für richtig, den Vers auf alle unbescholtenen gläubigen Frauen zu beziehen. Zu Vers 26 nennt er zwei Deutungen. Nach Ibn Abbas geht es um Worte: Schlechte Rede passt zu schlechten Menschen, gute zu guten. Nach anderer Ansicht geht es um Frauen und Männer: Allah hätte Aischa nicht zur Frau des Propheten gemacht, wäre sie nicht gut. Beides läuft auf ihren Freispruch hinaus.
   keywords: [Verleumdung, Aischa, Unschuld, gute Worte, Ehepartner, Körper als Zeuge, guter Ruf]
 
 - ayahFrom: 27
@@ -72,14 +72,14 @@
   ayahTo: 31
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Was sichtbar sein darf, ist laut Ibn Kathir für Ibn Masud die äußere Kleidung, nach der verbreiteten Deutung Gesicht und Hände. Auch al-Dschalalain nennt diese beiden; ob Fremde sie ansehen dürfen, sei strittig, wobei man die strengere Ansicht vorgezogen habe. Das Tuch soll nach ihm Kopf, Hals und Brust bedecken. Ibn Kathir erklärt, dass Frauen vor dem Islam den Ausschnitt unbedeckt ließen. Das Aufstampfen brachte Fußreifen zum Klirren. Der Ruf zur Reue gilt allen. Für die eigene Praxis ist das Gespräch mit Gelehrten der richtige Weg.
+    Sichtbar bleiben darf nach Ibn Kathir, was sich nicht verbergen lässt. Ibn Masud verstand darunter die äußere Kleidung; bei der Mehrheit ist die Deutung auf Gesicht und Hände verbreitet. Auch al-Dschalalain nennt diese beiden. Ob Fremde sie ansehen dürfen, wenn keine Versuchung droht, sei strittig, wobei man das Verbot vorgezogen habe. Das Kopftuch soll nach ihm Kopf, Hals und Brust bedecken. Ibn Kathir erklärt, dass Frauen vor dem Islam den Ausschnitt unbedeckt ließen. Das Aneinanderschlagen der Füße brachte verborgene Fußreifen zum Klirren. Der Ruf zur Reue gilt allen. Für die eigene Praxis ist das Gespräch mit Gelehrten der richtige Weg.
   keywords: [Kopftuch, Hidschab, Hijab, Kleidung, Frauen, Bedeckung, Mahram, Schleier]
 
 - ayahFrom: 32
   ayahTo: 34
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Ledig ist jeder ohne Ehepartner, ob schon einmal verheiratet oder nicht. Wem die Mittel für Brautgabe und Unterhalt fehlen, der soll enthaltsam bleiben. Der Freibrief war in der damaligen Sklaverei ein Vertrag über den Freikauf in Raten, zu dem der Besitzer beisteuern sollte; ob er ihn gewähren musste, war laut Ibn Kathir umstritten. Anlass des letzten Verbots war nach al-Dschalalain Abdullah ibn Ubayy, der Sklavinnen zur Prostitution zwang. Die Vergebung gilt den gezwungenen Frauen. Zum Eherecht geben Gelehrte Auskunft.
+    Ledig ist jeder ohne Ehepartner, ob schon einmal verheiratet oder nicht. Wem die Mittel für Brautgabe und Unterhalt fehlen, der soll enthaltsam bleiben. Der Freibrief war in der damaligen Sklaverei ein Vertrag über den Freikauf in Raten, zu dem der Besitzer beisteuern sollte; ob er ihn gewähren musste, war laut Ibn Kathir umstritten. Anlass des letzten Verbots war nach al-Dschalalain Abdullah ibn Ubayy, der Sklavinnen zur Prostitution zwang. Der Zusatz „wo sie ehrbar sein wollen“ schränkt das Verbot dem Kommentar zufolge nicht ein, und die Vergebung gilt den gezwungenen Frauen. Zum Eherecht geben Gelehrte Auskunft.
   keywords: [heiraten, Single, Geldsorgen, Enthaltsamkeit, Brautgabe, Sklaverei, Freilassung, Zwangsprostitution]
 
 - ayahFrom: 35
@@ -135,7 +135,7 @@
   ayahTo: 61
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Zum Anfang des Verses nennt Ibn Kathir mehrere Erklärungen, darunter diese: Man scheute sich, mit Blinden, Gehbehinderten und Kranken zu essen, um sie nicht zu übervorteilen. Bei Verwandten und Freunden darf man nach al-Dschalalain auch in deren Abwesenheit essen, wenn man ihr Einverständnis kennt. Manche verzichteten zudem lieber aufs Essen, als allein zu speisen; auch diese Scheu wird genommen. Wer sein leeres Haus betritt, grüßt sich und Allahs rechtschaffene Diener, und die Engel erwidern den Gruß.
+    Zum Anfang des Verses nennt Ibn Kathir mehrere Erklärungen, darunter diese: Man scheute sich, mit Blinden, Gehbehinderten und Kranken zu essen, um sie nicht zu übervorteilen. Bei Verwandten und Freunden darf man nach al-Dschalalain auch in deren Abwesenheit essen, wenn man ihr Einverständnis kennt. Manche verzichteten zudem lieber aufs Essen, als allein zu speisen; auch diese Scheu wird genommen. Wer sein leeres Haus betritt, grüßt sich und Allahs rechtschaffene Diener, und die Engel erwidern den Gruß. Wie weit diese Erlaubnisse reichen, erklären Gelehrte.
   keywords: [gemeinsam essen, Gastfreundschaft, Behinderung, Inklusion, Verwandte, Freunde, Salam, nach Hause kommen]
 
 - ayahFrom: 62

@@ -72,7 +72,7 @@
   ayahTo: 55
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Statt jeder Stadt einen eigenen Warner zu geben, sandte Allah Muhammad zu allen, damit sein Lohn groß sei. Der „große Einsatz“, arabisch Dschihad, geschieht hier nach beiden Kommentaren mit dem Koran. Die zwei Meere sind süßes und salziges Wasser, die nebeneinander bestehen, ohne sich zu vermischen. Das Wasser, aus dem der Mensch entsteht, ist der Samen; Schwägerschaft kommt durch Heirat hinzu. Gegen seinen Herrn hilft der Ungläubige, indem er dem Satan gehorcht.
+    Statt jeder Stadt einen eigenen Warner zu geben, sandte Allah Muhammad zu allen, damit sein Lohn groß sei. Das Abmühen „mit großem Einsatz“, arabisch Dschihad, geschieht hier nach beiden Kommentaren mit dem Koran. Die zwei Meere sind süßes und salziges Wasser, die nebeneinander bestehen, ohne sich zu vermischen. Das Wasser, aus dem der Mensch entsteht, ist der Samen; Schwägerschaft kommt durch Heirat hinzu. Gegen seinen Herrn hilft der Ungläubige, indem er dem Satan gehorcht.
   keywords: [Dschihad, Einsatz mit dem Koran, Süßwasser, Salzwasser, zwei Meere, Familie, Heirat]
 
 - ayahFrom: 56
@@ -93,7 +93,7 @@
   ayahTo: 71
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Götzendienst, Tötung und Unzucht erscheinen auch in einem Hadith über die größten Sünden, den Ibn Kathir hier anführt. Aus der folgenden Ausnahme schließt er, dass selbst die Reue eines Mörders gültig ist. Den Tausch schlechter Taten gegen gute verlegt al-Dschalalain ins Jenseits. Ibn Kathir nennt auch die Deutung, dass er schon im Leben geschieht: Allah wandelt den Menschen, sodass er Gutes tut, wo er früher Schlechtes tat.
+    Ibn Kathir führt hier einen Hadith über die größten Sünden an: Allah etwas gleichzustellen, das eigene Kind zu töten und mit der Frau des Nachbarn die Ehe zu brechen. Aus der Ausnahme in Vers 70 schließt er, dass selbst die Reue eines Mörders gültig ist. Den Tausch schlechter Taten gegen gute verlegt al-Dschalalain ins Jenseits. Ibn Kathir nennt auch die Deutung, dass er schon im Leben geschieht: Allah wandelt den Menschen, sodass er Gutes tut, wo er früher Schlechtes tat.
   keywords: [Tauba, große Sünden, Neuanfang, Vergebung, Mord, Zina, Schuldgefühle, Veränderung]
 
 - ayahFrom: 72

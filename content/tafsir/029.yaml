@@ -44,7 +44,7 @@
   ayahTo: 30
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Lut hält seinem Volk drei Dinge vor. Die schändliche Tat erklärt al-Dschalalain als Geschlechtsverkehr unter Männern. Den Weg schnitten sie nach ihm ab, indem sie sich an Durchreisenden vergingen; nach Ibn Kathir töteten und beraubten sie diese. Das Verwerfliche in ihren Versammlungen beschreibt Ibn Kathir als ungehörige Worte und Taten, denen niemand widersprach. Zur Antwort fordern sie spöttisch die Strafe heraus. Mit seinem Hilferuf bittet Lut darum, dass sich seine Warnung bewahrheitet.
+    Lut hält seinem Volk drei Dinge vor. Das Abscheuliche erklärt al-Dschalalain als Geschlechtsverkehr unter Männern. Den Weg schnitten sie nach ihm ab, indem sie sich an Durchreisenden vergingen; nach Ibn Kathir töteten und beraubten sie diese. Das Verwerfliche in ihren Versammlungen beschreibt Ibn Kathir als ungehörige Worte und Taten, denen niemand widersprach. Zur Antwort fordern sie spöttisch die Strafe heraus. Mit seinem Hilferuf bittet Lut darum, dass sich seine Warnung bewahrheitet.
   keywords: [Lot, Volk Lots, Homosexualität, Übergriffe, Reisende, Unzucht, Hilferuf]
 - ayahFrom: 31
   ayahTo: 35
@@ -74,7 +74,7 @@
   ayahTo: 46
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Auf die beste Weise zu streiten heißt laut al-Dschalalain, mit Allahs Zeichen und mit Argumenten einzuladen. Die Ausnahme bezieht er auf jene, die Krieg führten und die Schutzsteuer verweigerten; gegen sie sei zu kämpfen. Ibn Kathir nennt zwei Ansichten: Qatada und andere hielten den Vers durch den Kampfbefehl für aufgehoben, Ibn Dscharir und andere für weiterhin gültig gegenüber allen, die verstehen wollen. Nicht überprüfbare Berichte aus den früheren Schriften solle man weder bestätigen noch als Lüge abtun. Die rechtliche Einordnung ist Sache von Gelehrten.
+    In bester Weise zu streiten heißt laut al-Dschalalain, mit Allahs Zeichen und mit Argumenten einzuladen. Die Ausnahme bezieht er auf jene, die Krieg führten und die Dschizya, die Abgabe der Leute der Schrift, verweigerten; sie seien zu bekämpfen, bis sie den Islam annähmen oder zahlten. Auch Ibn Kathir spricht vom Kampf, und zwar gegen jene, die sich der Wahrheit hartnäckig widersetzten. Er berichtet, Qatada und andere hätten den Vers für aufgehoben durch den Kampfbefehl gehalten, Ibn Dscharir und andere für weiterhin gültig gegenüber allen, die verstehen wollen. Nicht überprüfbare Berichte aus den früheren Schriften solle man weder bestätigen noch als Lüge abtun. Die Aussagen zum Kampf sind Rechtsauffassungen dieser Ausleger; ihre Einordnung ist Sache von Gelehrten.
   keywords: [Dialog, Juden, Christen, Diskussion, Respekt, Bibel, derselbe Gott, andere Religionen]
 - ayahFrom: 47
   ayahTo: 49
