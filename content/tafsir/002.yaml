@@ -338,7 +338,7 @@
   ayahTo: 186
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Einige fragten den Propheten: Ist unser Herr nah, sodass wir leise mit Ihm sprechen, oder fern, sodass wir Ihn rufen müssen? Darauf kam dieser Vers. Nah ist Allah nach al-Dschalalain durch Sein Wissen, und Er erhört, indem Er das Erbetene gewährt. Die Menschen wiederum antworten Seinem Ruf durch Gehorsam und beständigen Glauben. Ibn Kathir ergänzt, wie der Prophet laut rufende Gefährten zur Schonung mahnte: Sie riefen keinen Tauben und keinen Abwesenden an, sondern Einen, der hört und sieht.
+    Einige fragten den Propheten: Ist unser Herr nah, sodass wir leise mit Ihm sprechen, oder fern, sodass wir Ihn rufen müssen? Auf diese Frage hin wurde der Vers offenbart. Nah ist Allah nach al-Dschalalain durch Sein Wissen, und Er erhört, indem Er das Erbetene gewährt. Die Menschen wiederum antworten Seinem Ruf durch Gehorsam und beständigen Glauben. Ibn Kathir ergänzt, wie der Prophet laut rufende Gefährten zur Schonung mahnte: Sie riefen keinen Tauben und keinen Abwesenden an, sondern Einen, der hört und sieht.
   keywords: [Dua, Bittgebet, Erhörung, Nähe Allahs, beten, Zwiesprache, Hoffnung, gehört werden]
 - ayahFrom: 187
   ayahTo: 187
