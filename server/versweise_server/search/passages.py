@@ -3,6 +3,9 @@
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
+# The surah and ayah numbers of a verse.
+VerseKey = tuple[int, int]
+
 
 class SearchField(StrEnum):
     BUBENHEIM = auto()
@@ -24,5 +27,5 @@ class Passage:
     text: str
 
     @property
-    def verse_keys(self) -> list[tuple[int, int]]:
+    def verse_keys(self) -> list[VerseKey]:
         return [(self.surah, ayah) for ayah in range(self.ayah_from, self.ayah_to + 1)]
