@@ -1,18 +1,691 @@
 # Scan errors in the two translations. `from` must occur exactly once in the verse, or the build
 # fails. Bubenheim's entries apply after its quotation marks are restored. The translators' wording
 # and old spelling stay.
+- { translation: bubenheim, verse: '2:40', from: 'lsra’ils', to: 'Isra’ils' }
+- { translation: bubenheim, verse: '2:58', from: ',Vergebung´', to: '‚Vergebung‘' }
+- { translation: bubenheim, verse: '2:62', from: 'Säbier', to: 'Sabier' }
+- { translation: bubenheim, verse: '2:69', from: 'sagten. „', to: 'sagten: „' }
+- { translation: bubenheim, verse: '2:104', from: '„unzurna“ Und', to: '„unzurna“. Und' }
+- { translation: bubenheim, verse: '2:131', from: '“ Ich habe', to: '“ „Ich habe' }
+- { translation: bubenheim, verse: '2:133', from: 'ergeben.', to: 'ergeben.“' }
+- { translation: bubenheim, verse: '2:133', from: 'lsma’il', to: 'Isma’il' }
+- { translation: bubenheim, verse: '2:136', from: 'Ya`qub', to: 'Ya’qub' }
+- { translation: bubenheim, verse: '2:136', from: 'lshaq', to: 'Ishaq' }
+- { translation: bubenheim, verse: '2:140', from: 'lshaq', to: 'Ishaq' }
+- { translation: bubenheim, verse: '2:162', from: 'gewährt werden,', to: 'gewährt werden.' }
+- { translation: bubenheim, verse: '2:165', from: 'die selbe', to: 'dieselbe' }
+- { translation: bubenheim, verse: '2:181', from: 'hat-,', to: 'hat -,' }
+- { translation: bubenheim, verse: '2:201', from: 'feuers!', to: 'feuers!“' }
+- { translation: bubenheim, verse: '2:237', from: 'sein .', to: 'sein.' }
+- { translation: bubenheim, verse: '2:249', from: 'diejenigen, mit ihm', to: 'diejenigen, die mit ihm' }
+- { translation: bubenheim, verse: '2:286', from: 'Volk!', to: 'Volk!“' }
+- { translation: bubenheim, verse: '3:19', from: 'untereinander, Doch', to: 'untereinander. Doch' }
+- { translation: bubenheim, verse: '3:38', from: 'Gebetserhörer.', to: 'Gebetserhörer.“' }
+- { translation: bubenheim, verse: '3:47', from: ',Sei!’', to: '‚Sei!‘' }
+- { translation: bubenheim, verse: '3:49', from: ',Gewiß', to: '‚Gewiß' }
+- { translation: bubenheim, verse: '3:51', from: 'Weg’', to: 'Weg‘' }
+- { translation: bubenheim, verse: '3:73', from: 'folgt. Sag', to: 'folgt.“ Sag' }
+- { translation: bubenheim, verse: '3:76', from: 'Gottes fürchtigen', to: 'Gottesfürchtigen' }
+- { translation: bubenheim, verse: '3:84', from: '’“Isa', to: '’Isa' }
+- { translation: bubenheim, verse: '3:84', from: 'von Ihnen', to: 'von ihnen' }
+- { translation: bubenheim, verse: '3:112', from: 'werden-,', to: 'werden -,' }
+- { translation: bubenheim, verse: '3:124', from: 'sagtest:“Genügt', to: 'sagtest: „Genügt' }
 - { translation: bubenheim, verse: '3:178', from: 'sei.Wir', to: 'sei. Wir' }
+- { translation: bubenheim, verse: '3:178', from: 'was wir', to: 'was Wir' }
+- { translation: bubenheim, verse: '3:193', from: ',Glaubt an euren Herrn.’', to: '‚Glaubt an euren Herrn.‘' }
+- { translation: bubenheim, verse: '4:12', from: 'vom dem', to: 'von dem' }
+- { translation: bubenheim, verse: '4:23', from: 'Milchschwestem', to: 'Milchschwestern' }
+- { translation: bubenheim, verse: '4:46', from: 'ra’ina““', to: '„ra’ina“' }
+- { translation: bubenheim, verse: '4:92', from: 'Versehen’', to: 'Versehen' }
+- { translation: bubenheim, verse: '4:102', from: 'treten’', to: 'treten' }
+- { translation: bubenheim, verse: '4:111', from: 'begeht’', to: 'begeht' }
+- { translation: bubenheim, verse: '4:127', from: 'Bescheid.', to: 'Bescheid.“' }
 - { translation: bubenheim, verse: '4:140', from: "\n", to: ' ' }
+- { translation: bubenheim, verse: '4:163', from: '„Isa', to: '’Isa' }
+- { translation: bubenheim, verse: '4:176', from: 'Bescheid.', to: 'Bescheid.“' }
+- { translation: bubenheim, verse: '5:14', from: 'Christen’', to: 'Christen' }
+- { translation: bubenheim, verse: '5:41', from: 'glauben, Und', to: 'glauben. Und' }
+- { translation: bubenheim, verse: '5:53', from: 'hinfallig', to: 'hinfällig' }
+- { translation: bubenheim, verse: '5:69', from: 'Säbier', to: 'Sabier' }
+- { translation: bubenheim, verse: '5:87', from: 'hat. und', to: 'hat, und' }
+- { translation: bubenheim, verse: '5:109', from: '?’“', to: '?“' }
+- { translation: bubenheim, verse: '5:110', from: ',Das', to: '‚Das' }
+- { translation: bubenheim, verse: '5:110', from: 'Zauberei’', to: 'Zauberei‘' }
+- { translation: bubenheim, verse: '5:116', from: ',Nehmt', to: '‚Nehmt' }
+- { translation: bubenheim, verse: '5:116', from: 'Göttern!’', to: 'Göttern!‘' }
+- { translation: bubenheim, verse: '5:117', from: ',Dient', to: '‚Dient' }
+- { translation: bubenheim, verse: '5:117', from: 'Herrn!', to: 'Herrn!‘' }
+- { translation: bubenheim, verse: '6:59', from: 'verfugt', to: 'verfügt' }
+- { translation: bubenheim, verse: '6:76', from: 'untergehen’', to: 'untergehen' }
+- { translation: bubenheim, verse: '6:79', from: 'Götzendienern.', to: 'Götzendienern.“' }
+- { translation: bubenheim, verse: '6:86', from: 'lsma’il', to: 'Isma’il' }
+- { translation: bubenheim, verse: '6:91', from: 'gebührt’', to: 'gebührt' }
+- { translation: bubenheim, verse: '6:96', from: 'läßt’', to: 'läßt' }
+- { translation: bubenheim, verse: '6:131', from: 'vernichtet’', to: 'vernichtet' }
+- { translation: bubenheim, verse: '6:141', from: 'Früchten’', to: 'Früchten' }
+- { translation: bubenheim, verse: '6:154', from: 'hatte’', to: 'hatte' }
 - { translation: bubenheim, verse: '7:28', from: '(vorgefunden', to: '(vor)gefunden' }
+- { translation: bubenheim, verse: '7:65', from: '„Ad', to: '’Ad' }
+- { translation: bubenheim, verse: '7:72', from: 'gläubig.“', to: 'gläubig.' }
+- { translation: bubenheim, verse: '7:81', from: 'Leute.', to: 'Leute.“' }
+- { translation: bubenheim, verse: '7:105', from: 'bestrebt’', to: 'bestrebt' }
+- { translation: bubenheim, verse: '7:138', from: 'lsra’ils', to: 'Isra’ils' }
+- { translation: bubenheim, verse: '7:143', from: 'nieder’', to: 'nieder' }
+- { translation: bubenheim, verse: '7:145', from: 'befiel', to: 'befiehl' }
+- { translation: bubenheim, verse: '7:153', from: 'glauben-,', to: 'glauben -,' }
+- { translation: bubenheim, verse: '7:161', from: '„Vergebung!“', to: '‚Vergebung!‘' }
+- { translation: bubenheim, verse: '7:161', from: 'erweisen.', to: 'erweisen.“' }
+- { translation: bubenheim, verse: '8:48', from: 'Beschützer.', to: 'Beschützer.“' }
+- { translation: bubenheim, verse: '9:24', from: 'Sippemitglieder', to: 'Sippenmitglieder' }
+- { translation: bubenheim, verse: '9:30', from: '’“Uzair', to: '„’Uzair' }
+- { translation: bubenheim, verse: '10:24', from: 'sie“', to: 'sie' }
+- { translation: bubenheim, verse: '10:39', from: '„Nein', to: 'Nein' }
+- { translation: bubenheim, verse: '10:72', from: 'sein .', to: 'sein.' }
+- { translation: bubenheim, verse: '10:77', from: ',Ist das etwa Zauberei?', to: '‚Ist das etwa Zauberei?‘' }
+- { translation: bubenheim, verse: '10:78', from: 'gläubig werden.', to: 'gläubig werden.“' }
+- { translation: bubenheim, verse: '10:87', from: 'Müsä', to: 'Musa' }
+- { translation: bubenheim, verse: '10:88', from: 'fuhren', to: 'führen' }
 - { translation: bubenheim, verse: '10:96', from: ',gegen', to: ', gegen' }
+- { translation: bubenheim, verse: '11:16', from: 'hinfallig', to: 'hinfällig' }
+- { translation: bubenheim, verse: '12:6', from: 'lshaq', to: 'Ishaq' }
+- { translation: bubenheim, verse: '12:41', from: 'Gefangnis', to: 'Gefängnis' }
+- { translation: bubenheim, verse: '12:51', from: 'Wahrheil', to: 'Wahrheit' }
+- { translation: bubenheim, verse: '12:81', from: ',O unser', to: '‚O unser' }
+- { translation: bubenheim, verse: '12:82', from: 'Wahrheit’', to: 'Wahrheit‘' }
+- { translation: bubenheim, verse: '12:90', from: 'verlorenge hen', to: 'verlorengehen' }
+- { translation: bubenheim, verse: '13:4', from: 'Zei chen', to: 'Zeichen' }
+- { translation: bubenheim, verse: '14:7', from: ',Wenn', to: '‚Wenn' }
+- { translation: bubenheim, verse: '14:7', from: 'streng.“', to: 'streng.‘“' }
+- { translation: bubenheim, verse: '14:39', from: 'Ismail', to: 'Isma’il' }
+- { translation: bubenheim, verse: '15:32', from: 'lblis', to: 'Iblis' }
+- { translation: bubenheim, verse: '16:35', from: 'unsere Vater', to: 'unsere Väter' }
+- { translation: bubenheim, verse: '17:7', from: '„Wenn ihr Gutes', to: '‚Wenn ihr Gutes' }
+- { translation: bubenheim, verse: '17:7', from: 'selbst.“', to: 'selbst.‘' }
+- { translation: bubenheim, verse: '17:51', from: ',,“Wann', to: '„Wann' }
+- { translation: bubenheim, verse: '17:104', from: 'herbei.', to: 'herbei.“' }
+- { translation: bubenheim, verse: '18:20', from: 'erfahren’', to: 'erfahren' }
+- { translation: bubenheim, verse: '18:28', from: 'begehrst’', to: 'begehrst' }
+- { translation: bubenheim, verse: '18:39', from: ',(Es sei', to: '‚(Es sei' }
+- { translation: bubenheim, verse: '18:39', from: 'Allah’', to: 'Allah‘' }
+- { translation: bubenheim, verse: '18:52', from: 'einrichten’', to: 'einrichten' }
+- { translation: bubenheim, verse: '18:86', from: 'Du’l- Qarnain', to: 'Du ’l-Qarnain' }
+- { translation: bubenheim, verse: '18:108', from: 'wegzugehen’', to: 'wegzugehen' }
+- { translation: bubenheim, verse: '19:9', from: ',Das', to: '‚Das' }
+- { translation: bubenheim, verse: '19:9', from: 'warst’', to: 'warst‘' }
+- { translation: bubenheim, verse: '19:21', from: ',Das', to: '‚Das' }
+- { translation: bubenheim, verse: '19:21', from: 'machen’', to: 'machen‘' }
+- { translation: bubenheim, verse: '19:26', from: 'Mutes’', to: 'Mutes' }
+- { translation: bubenheim, verse: '19:35', from: ',Sei!’', to: '‚Sei!‘' }
+- { translation: bubenheim, verse: '19:64', from: 'vergeßlich,’', to: 'vergeßlich,' }
+- { translation: bubenheim, verse: '19:87', from: 'verfugen', to: 'verfügen' }
+- { translation: bubenheim, verse: '20:39', from: ',Wirf', to: '‚Wirf' }
+- { translation: bubenheim, verse: '20:39', from: 'Wasser’', to: 'Wasser‘' }
+- { translation: bubenheim, verse: '20:40', from: ',Soll', to: '‚Soll' }
+- { translation: bubenheim, verse: '20:40', from: 'würde?’', to: 'würde?‘' }
+- { translation: bubenheim, verse: '20:47', from: ',Wir', to: '‚Wir' }
+- { translation: bubenheim, verse: '20:48', from: 'abkehrt’', to: 'abkehrt‘' }
+- { translation: bubenheim, verse: '20:69', from: 'mag .', to: 'mag.' }
+- { translation: bubenheim, verse: '20:73', from: 'be ständiger', to: 'beständiger' }
+- { translation: bubenheim, verse: '20:77', from: 'Angst’', to: 'Angst' }
+- { translation: bubenheim, verse: '20:88', from: ',Das', to: '‚Das' }
+- { translation: bubenheim, verse: '20:88', from: 'vergessen’', to: 'vergessen‘' }
+- { translation: bubenheim, verse: '20:94', from: ',Du', to: '‚Du' }
+- { translation: bubenheim, verse: '20:94', from: 'beachtet’', to: 'beachtet‘' }
+- { translation: bubenheim, verse: '20:97', from: 'sagte:“Geh', to: 'sagte: „Geh' }
+- { translation: bubenheim, verse: '20:97', from: ',Berührt mich nicht!', to: '‚Berührt mich nicht!‘' }
+- { translation: bubenheim, verse: '20:124', from: 'versammeln.', to: 'versammeln.“' }
+- { translation: bubenheim, verse: '21:3', from: '-sie', to: '- sie' }
+- { translation: bubenheim, verse: '21:10', from: 'liegt .', to: 'liegt.' }
+- { translation: bubenheim, verse: '21:72', from: 'lshaq', to: 'Ishaq' }
+- { translation: bubenheim, verse: '21:87', from: 'Fisch’', to: 'Fisch' }
+- { translation: bubenheim, verse: '21:96', from: 'Ma’güg', to: 'Ma’gug' }
+- { translation: bubenheim, verse: '22:17', from: 'Säbier', to: 'Sabier' }
+- { translation: bubenheim, verse: '22:17', from: '-gewiß', to: '- gewiß' }
+- { translation: bubenheim, verse: '22:27', from: 'da herkommen', to: 'daherkommen' }
+- { translation: bubenheim, verse: '22:41', from: 'Wir Ihnen', to: 'Wir ihnen' }
+- { translation: bubenheim, verse: '22:41', from: 'verbieten. und', to: 'verbieten. Und' }
+- { translation: bubenheim, verse: '22:42', from: '´Ad', to: '’Ad' }
+- { translation: bubenheim, verse: '22:53', from: '-die', to: '- die' }
+- { translation: bubenheim, verse: '23:7', from: 'Übertreter-,', to: 'Übertreter -,' }
+- { translation: bubenheim, verse: '23:29', from: 'Abstieg’', to: 'Abstieg' }
 - { translation: bubenheim, verse: '23:75', from: ',das', to: ', das' }
+- { translation: bubenheim, verse: '23:109', from: ',Unser', to: '‚Unser' }
+- { translation: bubenheim, verse: '23:109', from: 'Barmherzigen.’', to: 'Barmherzigen.‘' }
+- { translation: bubenheim, verse: '24:58', from: 'Morgendäm merung', to: 'Morgendämmerung' }
+- { translation: bubenheim, verse: '25:8', from: 'ei nem', to: 'einem' }
 - { translation: bubenheim, verse: '25:26', from: 'Allerbanner', to: 'Allerbarmer' }
+- { translation: bubenheim, verse: '25:54', from: 'verwandschaft', to: 'verwandtschaft' }
+- { translation: bubenheim, verse: '25:59', from: 'erhob’', to: 'erhob' }
+- { translation: bubenheim, verse: '25:73', from: 'niederfallen .', to: 'niederfallen.' }
+- { translation: bubenheim, verse: '25:75', from: 'Friede“', to: 'Friede' }
 - { translation: bubenheim, verse: '26:1', from: 'Im Namen Allahs, des Allerbarmers, des Barmherzigen:', to: '' }
+- { translation: bubenheim, verse: '26:16', from: ',Wir', to: '‚Wir' }
+- { translation: bubenheim, verse: '26:17', from: 'gehen’', to: 'gehen‘' }
+- { translation: bubenheim, verse: '26:22', from: 'lsra’ils', to: 'Isra’ils' }
+- { translation: bubenheim, verse: '26:59', from: 'lsra’ils', to: 'Isra’ils' }
+- { translation: bubenheim, verse: '26:147', from: 'Quellen.', to: 'Quellen,' }
+- { translation: bubenheim, verse: '26:148', from: 'In Getreidefeldern', to: 'in Getreidefeldern' }
+- { translation: bubenheim, verse: '26:157', from: 'durch .', to: 'durch.' }
+- { translation: bubenheim, verse: '27:16', from: 'sagte“O', to: 'sagte: „O' }
+- { translation: bubenheim, verse: '27:30', from: ',Im', to: '‚Im' }
+- { translation: bubenheim, verse: '27:31', from: 'mir’', to: 'mir‘' }
+- { translation: bubenheim, verse: '27:36', from: 'dieser :', to: 'dieser:' }
+- { translation: bubenheim, verse: '27:49', from: ',Wir', to: '‚Wir' }
+- { translation: bubenheim, verse: '27:49', from: 'Wahrheit’', to: 'Wahrheit‘' }
+- { translation: bubenheim, verse: '29:5', from: 'erwartet-,', to: 'erwartet -,' }
+- { translation: bubenheim, verse: '29:46', from: 'ergeben’', to: 'ergeben' }
+- { translation: bubenheim, verse: '29:50', from: 'Allah .', to: 'Allah.' }
+- { translation: bubenheim, verse: '31:16', from: 'O mein', to: '„O mein' }
+- { translation: bubenheim, verse: '33:29', from: 'berei tet', to: 'bereitet' }
+- { translation: bubenheim, verse: '33:44', from: 'Friede !', to: 'Friede!' }
 - { translation: bubenheim, verse: '34:1', from: 'Alles)', to: '(Alles)' }
+- { translation: bubenheim, verse: '34:41', from: 'sagen:“Preis', to: 'sagen: „Preis' }
+- { translation: bubenheim, verse: '35:18', from: 'Verwandten .', to: 'Verwandten.' }
+- { translation: bubenheim, verse: '36:82', from: ',Sei!’', to: '‚Sei!‘' }
+- { translation: bubenheim, verse: '37:6', from: 'Himmelskörpern’', to: 'Himmelskörpern' }
+- { translation: bubenheim, verse: '37:28', from: 'her’', to: 'her' }
+- { translation: bubenheim, verse: '37:43', from: 'Wonne.', to: 'Wonne,' }
+- { translation: bubenheim, verse: '37:52', from: '.Gehörst', to: '‚Gehörst' }
+- { translation: bubenheim, verse: '37:53', from: 'werden’', to: 'werden‘' }
+- { translation: bubenheim, verse: '37:125', from: 'Bacl', to: 'Ba’l' }
+- { translation: bubenheim, verse: '37:138', from: 'nicht?’', to: 'nicht?' }
+- { translation: bubenheim, verse: '37:142', from: 'Fisch“', to: 'Fisch' }
 - { translation: bubenheim, verse: '38:14', from: 'Al]e', to: 'Alle' }
+- { translation: bubenheim, verse: '38:19', from: 'umkehrbereit.’', to: 'umkehrbereit.' }
+- { translation: bubenheim, verse: '38:23', from: '.Vertraue es mir an’', to: '‚Vertraue es mir an‘' }
+- { translation: bubenheim, verse: '38:48', from: 'Du ’-Kifls', to: 'Du ’l-Kifls' }
+- { translation: bubenheim, verse: '38:69', from: 'Schar’', to: 'Schar' }
+- { translation: bubenheim, verse: '39:19', from: '-jemanden', to: '- jemanden' }
+- { translation: bubenheim, verse: '39:42', from: 'Schlafes’', to: 'Schlafes' }
+- { translation: bubenheim, verse: '39:50', from: 'zu. erwerben', to: 'zu erwerben' }
+- { translation: bubenheim, verse: '39:67', from: 'gebührt’', to: 'gebührt' }
 - { translation: bubenheim, verse: '39:68', from: 'da.stehen', to: 'da stehen' }
+- { translation: bubenheim, verse: '40:3', from: 'Anehmenden', to: 'Annehmenden' }
+- { translation: bubenheim, verse: '40:28', from: ',Mein Herr ist Allah’', to: '‚Mein Herr ist Allah‘' }
+- { translation: bubenheim, verse: '40:34', from: ',Allah', to: '‚Allah' }
+- { translation: bubenheim, verse: '40:34', from: 'lassen.', to: 'lassen.‘' }
+- { translation: bubenheim, verse: '40:44', from: 'Angelegen heit', to: 'Angelegenheit' }
+- { translation: bubenheim, verse: '40:50', from: 'verloren’', to: 'verloren' }
+- { translation: bubenheim, verse: '40:61', from: 'hell’', to: 'hell' }
+- { translation: bubenheim, verse: '40:67', from: 'Anhängsel’', to: 'Anhängsel' }
+- { translation: bubenheim, verse: '40:76', from: 'Aufent haltsort', to: 'Aufenthaltsort' }
+- { translation: bubenheim, verse: '40:78', from: 'bereichtet', to: 'berichtet' }
+- { translation: bubenheim, verse: '40:80', from: 'Ziel’', to: 'Ziel' }
+- { translation: bubenheim, verse: '41:24', from: 'sie’', to: 'sie' }
+- { translation: bubenheim, verse: '41:30', from: 'garten’', to: 'garten' }
+- { translation: bubenheim, verse: '41:33', from: 'Ergebenen „?', to: 'Ergebenen“?' }
+- { translation: bubenheim, verse: '41:47', from: 'Antwort’', to: 'Antwort' }
+- { translation: bubenheim, verse: '41:53', from: 'Gesichtskreis“', to: 'Gesichtskreis' }
+- { translation: bubenheim, verse: '42:23', from: 'Verwandten’', to: 'Verwandten' }
+- { translation: bubenheim, verse: '42:47', from: 'mißbilligen’', to: 'mißbilligen' }
+- { translation: bubenheim, verse: '43:38', from: 'Westen !', to: 'Westen!' }
+- { translation: bubenheim, verse: '43:61', from: 'Gerichts)’', to: 'Gerichts)' }
+- { translation: bubenheim, verse: '44:24', from: 'zurück’', to: 'zurück' }
+- { translation: bubenheim, verse: '44:30', from: 'lsra’ils', to: 'Isra’ils' }
+- { translation: bubenheim, verse: '45:32', from: '.Gewiß', to: '‚Gewiß' }
+- { translation: bubenheim, verse: '45:32', from: 'Zweifel’', to: 'Zweifel‘' }
+- { translation: bubenheim, verse: '45:32', from: ',Wir', to: '‚Wir' }
+- { translation: bubenheim, verse: '45:32', from: 'überzeugt’', to: 'überzeugt‘' }
+- { translation: bubenheim, verse: '45:36', from: 'Weltenbewohner’', to: 'Weltenbewohner' }
+- { translation: bubenheim, verse: '46:18', from: 'dahingegegangen', to: 'dahingegangen' }
+- { translation: bubenheim, verse: '46:21', from: 'Ad’', to: '’Ad' }
+- { translation: bubenheim, verse: '47:4', from: 'besiegen .', to: 'besiegen.' }
+- { translation: bubenheim, verse: '47:12', from: 'Aufent haltsort', to: 'Aufenthaltsort' }
+- { translation: bubenheim, verse: '47:12', from: 'Bächen’', to: 'Bächen' }
+- { translation: bubenheim, verse: '49:14', from: ',Wir sind Muslime geworden’', to: '‚Wir sind Muslime geworden‘' }
+- { translation: bubenheim, verse: '51:36', from: 'fanden wir', to: 'fanden Wir' }
+- { translation: bubenheim, verse: '51:58', from: 'Feste .', to: 'Feste.' }
+- { translation: bubenheim, verse: '52:19', from: 'pflegtet.', to: 'pflegtet,' }
+- { translation: bubenheim, verse: '52:33', from: 'ausgedacht’', to: 'ausgedacht' }
+- { translation: bubenheim, verse: '54:26', from: 'werden“', to: 'werden' }
+- { translation: bubenheim, verse: '55:38', from: '-welche', to: '- welche' }
+- { translation: bubenheim, verse: '55:39', from: 'Gänn', to: 'Gann' }
+- { translation: bubenheim, verse: '55:47', from: '-welche', to: '- welche' }
+- { translation: bubenheim, verse: '55:57', from: '-welche', to: '- welche' }
+- { translation: bubenheim, verse: '55:63', from: '-welche', to: '- welche' }
+- { translation: bubenheim, verse: '55:64', from: 'dich bewachsene', to: 'dicht bewachsene' }
+- { translation: bubenheim, verse: '56:19', from: 'benommen,-', to: 'benommen, -' }
+- { translation: bubenheim, verse: '57:4', from: 'erhob’', to: 'erhob' }
 - { translation: bubenheim, verse: '57:25', from: 'herabgsandt', to: 'herabgesandt' }
+- { translation: bubenheim, verse: '58:11', from: 'Versammlungen!,', to: 'Versammlungen,' }
+- { translation: bubenheim, verse: '58:13', from: 'Abgabe’', to: 'Abgabe' }
+- { translation: bubenheim, verse: '61:6', from: 'Ahmad’', to: 'Ahmad' }
+- { translation: bubenheim, verse: '62:3', from: 'vor ihnen', to: 'von ihnen' }
 - { translation: bubenheim, verse: '65:1', from: '.Wer', to: '. Wer' }
+- { translation: bubenheim, verse: '66:1', from: 'da nach', to: 'danach' }
+- { translation: bubenheim, verse: '67:9', from: ', Allah', to: '‚Allah' }
+- { translation: bubenheim, verse: '67:9', from: 'Irrtum’', to: 'Irrtum‘' }
+- { translation: bubenheim, verse: '69:21', from: 'sein.', to: 'sein,' }
+- { translation: bubenheim, verse: '70:10', from: 'fragt.', to: 'fragt,' }
+- { translation: bubenheim, verse: '70:29', from: '-und', to: '- und' }
+- { translation: bubenheim, verse: '71:10', from: '.Bittet', to: '‚Bittet' }
+- { translation: bubenheim, verse: '71:20', from: 'Durchgängen’', to: 'Durchgängen‘' }
 - { translation: bubenheim, verse: '71:23', from: 'Yagut,Ya', to: 'Yagut, Ya' }
+- { translation: bubenheim, verse: '71:23', from: '.Verlaßt', to: '‚Verlaßt' }
+- { translation: bubenheim, verse: '71:23', from: 'Suwa“', to: 'Suwa’' }
+- { translation: bubenheim, verse: '71:23', from: 'Nasr.’', to: 'Nasr.‘' }
+- { translation: bubenheim, verse: '73:2', from: 'auf- bis', to: 'auf - bis' }
+- { translation: bubenheim, verse: '74:39', from: 'außerdem die', to: 'außer den' }
+- { translation: bubenheim, verse: '75:15', from: 'vorbrächte .', to: 'vorbrächte.' }
+- { translation: bubenheim, verse: '75:18', from: 'Vortragens“', to: 'Vortragens' }
+- { translation: bubenheim, verse: '76:21', from: 'reines“', to: 'reines' }
+- { translation: bubenheim, verse: '76:30', from: 'All-wissend', to: 'Allwissend' }
+- { translation: bubenheim, verse: '77:12', from: 'weichen Tag', to: 'welchen Tag' }
+- { translation: bubenheim, verse: '79:22', from: 'weg’', to: 'weg' }
+- { translation: bubenheim, verse: '79:46', from: 'Vormittag', to: 'Vormittag.' }
+- { translation: bubenheim, verse: '80:36', from: 'Söhnen-', to: 'Söhnen -' }
+- { translation: bubenheim, verse: '80:40', from: 'sein.', to: 'sein,' }
+- { translation: bubenheim, verse: '81:1', from: 'wird’', to: 'wird' }
+- { translation: bubenheim, verse: '84:2', from: 'ihn-,', to: 'ihn -,' }
+- { translation: bubenheim, verse: '86:3', from: 'Stem', to: 'Stern' }
+- { translation: bubenheim, verse: '108:3', from: 'abgetrennt .', to: 'abgetrennt.' }
+- { translation: abuRida, verse: '1:7', from: 'die(Deinen)', to: 'die (Deinen)' }
+- { translation: abuRida, verse: '2:29', from: 'als dann', to: 'alsdann' }
+- { translation: abuRida, verse: '2:43', from: 'Sich- Verneigenden', to: 'Sich-Verneigenden' }
+- { translation: abuRida, verse: '2:58', from: '„Vergebung!“', to: '‚Vergebung!‘' }
+- { translation: abuRida, verse: '2:58', from: 'mehr geben.', to: 'mehr geben.“' }
+- { translation: abuRida, verse: '2:61', from: 'Zwiebeln Da', to: 'Zwiebeln.“ Da' }
+- { translation: abuRida, verse: '2:65', from: 'SabbatGebot', to: 'Sabbat-Gebot' }
+- { translation: abuRida, verse: '2:102', from: 'sondern. die', to: 'sondern die' }
+- { translation: abuRida, verse: '2:124', from: 'tun. “', to: 'tun.“' }
+- { translation: abuRida, verse: '2:125', from: 'SichNiederwerfenden', to: 'Sich-Niederwerfenden' }
+- { translation: abuRida, verse: '2:126', from: 'als dann', to: 'alsdann' }
+- { translation: abuRida, verse: '2:128', from: 'wieder- Zuwendende', to: 'wieder-Zuwendende' }
+- { translation: abuRida, verse: '2:136', from: 'ergeben.', to: 'ergeben.“' }
+- { translation: abuRida, verse: '2:137', from: 'enn sie so', to: 'Wenn sie so' }
+- { translation: abuRida, verse: '2:196', from: "'Umra", to: '`Umra' }
+- { translation: abuRida, verse: '2:197', from: 'wahrend', to: 'während' }
+- { translation: abuRida, verse: '2:198', from: 'AI-Masari-l- haram', to: 'Al-Masari-l-haram' }
+- { translation: abuRida, verse: '2:236', from: 'gewahrt', to: 'gewährt' }
+- { translation: abuRida, verse: '2:266', from: 'Zeichen. vielleicht', to: 'Zeichen, vielleicht' }
+- { translation: abuRida, verse: '3:35', from: 'lmrans', to: 'Imrans' }
+- { translation: abuRida, verse: '3:43', from: 'Sich- Beugenden', to: 'Sich-Beugenden' }
+- { translation: abuRida, verse: '3:47', from: '„Sei!“', to: '‚Sei!‘' }
+- { translation: abuRida, verse: '3:59', from: 'als dann', to: 'alsdann' }
+- { translation: abuRida, verse: '3:79', from: 'als dann', to: 'alsdann' }
+- { translation: abuRida, verse: '3:99', from: 'warumwendet', to: 'warum wendet' }
+- { translation: abuRida, verse: '3:111', from: 'als dann', to: 'alsdann' }
+- { translation: abuRida, verse: '3:183', from: '„Siehe', to: '‚Siehe' }
+- { translation: abuRida, verse: '3:183', from: 'verzehrt!““', to: 'verzehrt!‘“' }
+- { translation: abuRida, verse: '3:193', from: '„Glaubt an euren Herrn!“', to: '‚Glaubt an euren Herrn!‘' }
+- { translation: abuRida, verse: '4:11', from: 'naher', to: 'näher' }
+- { translation: abuRida, verse: '4:69', from: 'gewahrt', to: 'gewährt' }
+- { translation: abuRida, verse: '4:74', from: 'als dann', to: 'alsdann' }
+- { translation: abuRida, verse: '4:141', from: 'als dann', to: 'alsdann' }
+- { translation: abuRida, verse: '5:12', from: 'abgeirrt.', to: 'abgeirrt.“' }
+- { translation: abuRida, verse: '5:90', from: 'Glückspiel', to: 'Glücksspiel' }
+- { translation: abuRida, verse: '5:103', from: 'Bahira “', to: 'Bahira“' }
+- { translation: abuRida, verse: '5:103', from: 'Saiba “', to: 'Saiba“' }
+- { translation: abuRida, verse: '5:103', from: 'Wasila “', to: 'Wasila“' }
+- { translation: abuRida, verse: '5:103', from: 'Ham “', to: 'Ham“' }
+- { translation: abuRida, verse: '5:110', from: '„Das ist', to: '‚Das ist' }
+- { translation: abuRida, verse: '5:110', from: 'Zauberei.““', to: 'Zauberei.‘“' }
+- { translation: abuRida, verse: '5:116', from: '„Nehmt', to: '‚Nehmt' }
+- { translation: abuRida, verse: '5:116', from: 'Allah?“', to: 'Allah?‘“' }
+- { translation: abuRida, verse: '5:117', from: '„Betet', to: '‚Betet' }
+- { translation: abuRida, verse: '5:117', from: 'Herrn.“', to: 'Herrn.‘' }
+- { translation: abuRida, verse: '6:46', from: 'wegnahme', to: 'wegnähme' }
+- { translation: abuRida, verse: '6:50', from: '„Bei mir', to: '‚Bei mir' }
+- { translation: abuRida, verse: '6:50', from: 'Schätze“', to: 'Schätze‘' }
+- { translation: abuRida, verse: '6:50', from: '„Ich bin ein Engel“', to: '‚Ich bin ein Engel‘' }
+- { translation: abuRida, verse: '6:63', from: '„Wenn', to: '‚Wenn' }
+- { translation: abuRida, verse: '6:63', from: 'sein.““', to: 'sein.‘“' }
+- { translation: abuRida, verse: '6:71', from: '„Komm', to: '‚Komm' }
+- { translation: abuRida, verse: '6:71', from: 'uns!““', to: 'uns!‘“' }
+- { translation: abuRida, verse: '6:91', from: 'Allah! “', to: 'Allah!“' }
+- { translation: abuRida, verse: '6:99', from: 'Olivenund', to: 'Oliven- und' }
+- { translation: abuRida, verse: '6:138', from: 'erlauben, wie', to: 'erlauben“, wie' }
+- { translation: abuRida, verse: '6:147', from: 'werden.', to: 'werden.“' }
+- { translation: abuRida, verse: '7:5', from: '“ Wir', to: '„Wir' }
+- { translation: abuRida, verse: '7:12', from: '“ Ich', to: '„Ich' }
+- { translation: abuRida, verse: '7:22', from: '„Wahrlich', to: '‚Wahrlich' }
+- { translation: abuRida, verse: '7:22', from: 'Feind?““', to: 'Feind?‘“' }
+- { translation: abuRida, verse: '7:44', from: '“ Der', to: '„Der' }
+- { translation: abuRida, verse: '7:49', from: 'Barrnherzigkeit', to: 'Barmherzigkeit' }
+- { translation: abuRida, verse: '7:51', from: 'Zerstreung', to: 'Zerstreuung' }
+- { translation: abuRida, verse: '7:73', from: '“ O', to: '„O' }
+- { translation: abuRida, verse: '7:74', from: 'anrichtet.', to: 'anrichtet.“' }
+- { translation: abuRida, verse: '7:141', from: 'Und gedenkt', to: 'Und (gedenkt' }
+- { translation: abuRida, verse: '7:151', from: 'Barmherzig keit', to: 'Barmherzigkeit' }
+- { translation: abuRida, verse: '7:160', from: 'mit “ deinem', to: 'mit deinem' }
+- { translation: abuRida, verse: '7:161', from: '„Vergebung!“', to: '‚Vergebung!‘' }
+- { translation: abuRida, verse: '7:166', from: 'Affen! “', to: 'Affen!“' }
+- { translation: abuRida, verse: '7:171', from: '“ Haltet', to: '„Haltet' }
+- { translation: abuRida, verse: '7:190', from: 'gewahrte', to: 'gewährte' }
+- { translation: abuRida, verse: '7:199', from: 'sbe', to: 'Übe' }
+- { translation: abuRida, verse: '8:20', from: 'wahrend', to: 'während' }
+- { translation: abuRida, verse: '8:43', from: '(Damals als', to: '(Damals,) als' }
+- { translation: abuRida, verse: '9:74', from: 'erreichen könnten', to: 'erreichen konnten' }
+- { translation: abuRida, verse: '9:110', from: 'errregen', to: 'erregen' }
+- { translation: abuRida, verse: '10:1', from: "Ra ' Dies", to: "Ra'. Dies" }
+- { translation: abuRida, verse: '10:10', from: '“ Alles', to: '„Alles' }
+- { translation: abuRida, verse: '10:28', from: 'Teilhaber! „Dann', to: 'Teilhaber!“ Dann' }
+- { translation: abuRida, verse: '10:39', from: 'umfassen ten', to: 'umfassen konnten' }
+- { translation: abuRida, verse: '10:55', from: 'Allah s Verheißung', to: 'Allahs Verheißung' }
+- { translation: abuRida, verse: '11:1', from: "Ra'(Dies", to: "Ra'. (Dies" }
+- { translation: abuRida, verse: '11:8', from: 'be rechneten', to: 'berechneten' }
+- { translation: abuRida, verse: '11:31', from: '„Ich besitze', to: '‚Ich besitze' }
+- { translation: abuRida, verse: '11:31', from: 'Allahs“', to: 'Allahs‘' }
+- { translation: abuRida, verse: '11:31', from: '„Ich bin ein Engel.“', to: '‚Ich bin ein Engel.‘' }
+- { translation: abuRida, verse: '11:31', from: '„Allah wird', to: '‚Allah wird' }
+- { translation: abuRida, verse: '11:31', from: 'gewähren.“', to: 'gewähren.‘' }
+- { translation: abuRida, verse: '11:44', from: 'Güdyy', to: 'Gudyy' }
+- { translation: abuRida, verse: '11:56', from: 'Geschöpfbewegt', to: 'Geschöpf bewegt' }
+- { translation: abuRida, verse: '11:61', from: 'Sälih', to: 'Salih' }
+- { translation: abuRida, verse: '11:66', from: 'Sälih', to: 'Salih' }
+- { translation: abuRida, verse: '11:75', from: 'ahrlich', to: 'Wahrlich' }
+- { translation: abuRida, verse: '11:88', from: 'Besse rung', to: 'Besserung' }
+- { translation: abuRida, verse: '11:111', from: 'Herrsicher', to: 'Herr sicher' }
+- { translation: abuRida, verse: '11:112', from: 'andle du', to: 'Handle du' }
+- { translation: abuRida, verse: '11:113', from: 'Ungerech ten', to: 'Ungerechten' }
+- { translation: abuRida, verse: '11:114', from: 'Nachdenkli chen', to: 'Nachdenklichen' }
+- { translation: abuRida, verse: '12:1', from: "Ra ' Das", to: "Ra'. Das" }
+- { translation: abuRida, verse: '12:14', from: 'mehre ren', to: 'mehreren' }
+- { translation: abuRida, verse: '12:16', from: 'Va ter', to: 'Vater' }
+- { translation: abuRida, verse: '12:31', from: 'höne,', to: 'hörte,' }
+- { translation: abuRida, verse: '12:43', from: 'und(sieben)', to: 'und (sieben)' }
+- { translation: abuRida, verse: '12:47', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '12:77', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '12:81', from: '„O unser', to: '‚O unser' }
+- { translation: abuRida, verse: '12:82', from: 'Wahrheit.““', to: 'Wahrheit.‘“' }
+- { translation: abuRida, verse: '13:16', from: 'So das', to: 'so daß' }
+- { translation: abuRida, verse: '14:5', from: 'Allahs! “', to: 'Allahs!“' }
+- { translation: abuRida, verse: '14:10', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '14:21', from: 'Gefolgs leute', to: 'Gefolgsleute' }
+- { translation: abuRida, verse: '14:40', from: 'Ge bet', to: 'Gebet' }
+- { translation: abuRida, verse: '15:6', from: '“ O', to: '„O' }
+- { translation: abuRida, verse: '15:9', from: 'Ermah nung', to: 'Ermahnung' }
+- { translation: abuRida, verse: '15:16', from: 'ausge schmückt', to: 'ausgeschmückt' }
+- { translation: abuRida, verse: '15:20', from: 'dar auf', to: 'darauf' }
+- { translation: abuRida, verse: '15:28', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '15:32', from: 'SichNiederwerfenden', to: 'Sich-Niederwerfenden' }
+- { translation: abuRida, verse: '15:74', from: 'nieder-regnen', to: 'niederregnen' }
+- { translation: abuRida, verse: '15:80', from: 'Al- Higr', to: 'Al-Higr' }
+- { translation: abuRida, verse: '15:82', from: 'einzu hauen', to: 'einzuhauen' }
+- { translation: abuRida, verse: '15:89', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '15:89', from: 'Warner. “', to: 'Warner.“' }
+- { translation: abuRida, verse: '15:98', from: 'SichNiederwerfenden', to: 'Sich-Niederwerfenden' }
+- { translation: abuRida, verse: '16:27', from: '„Teilhaber“', to: '‚Teilhaber‘' }
+- { translation: abuRida, verse: '16:45', from: 'da vor', to: 'davor' }
+- { translation: abuRida, verse: '16:115', from: 'Barm herzig', to: 'Barmherzig' }
+- { translation: abuRida, verse: '17:23', from: '„Pfui!“', to: '‚Pfui!‘' }
+- { translation: abuRida, verse: '17:24', from: '„Mein Herr', to: '‚Mein Herr' }
+- { translation: abuRida, verse: '17:24', from: 'haben.““', to: 'haben.‘“' }
+- { translation: abuRida, verse: '17:25', from: 'SichBekehrenden', to: 'Sich-Bekehrenden' }
+- { translation: abuRida, verse: '17:47', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '17:101', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '17:108', from: '„Preis', to: '‚Preis' }
+- { translation: abuRida, verse: '17:108', from: 'erfüllen.“', to: 'erfüllen.‘“' }
+- { translation: abuRida, verse: '17:111', from: '“ Alles', to: '„Alles' }
+- { translation: abuRida, verse: '18:4', from: 'sa gen', to: 'sagen' }
+- { translation: abuRida, verse: '18:18', from: 'Vor derpfoten', to: 'Vorderpfoten' }
+- { translation: abuRida, verse: '18:23', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '18:24', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '18:29', from: 'Raststätte!', to: 'Raststätte!“' }
+- { translation: abuRida, verse: '18:34', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '18:35', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '18:39', from: '„Wie', to: '‚Wie' }
+- { translation: abuRida, verse: '18:39', from: 'Allah“', to: 'Allah‘' }
+- { translation: abuRida, verse: '18:60', from: 'sei nem', to: 'seinem' }
+- { translation: abuRida, verse: '18:60', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '18:71', from: 'be gangen', to: 'begangen' }
+- { translation: abuRida, verse: '18:83', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '18:86', from: 'Du- l-Qarnain', to: 'Du-l-Qarnain' }
+- { translation: abuRida, verse: '18:94', from: 'Du-I- Qarnain', to: 'Du-l-Qarnain' }
+- { translation: abuRida, verse: '18:97', from: 'vermöchten', to: 'vermochten' }
+- { translation: abuRida, verse: '18:110', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '19:9', from: '„Es ist Mir', to: '‚Es ist Mir' }
+- { translation: abuRida, verse: '19:9', from: 'warst.““', to: 'warst.‘“' }
+- { translation: abuRida, verse: '19:18', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '19:19', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '19:21', from: '„Es ist Mir', to: '‚Es ist Mir' }
+- { translation: abuRida, verse: '19:21', from: 'Sache.““', to: 'Sache.‘“' }
+- { translation: abuRida, verse: '19:26', from: '„lch', to: '‚Ich' }
+- { translation: abuRida, verse: '19:26', from: 'reden.““', to: 'reden.‘“' }
+- { translation: abuRida, verse: '19:30', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '20:10', from: 'finden.', to: 'finden.“' }
+- { translation: abuRida, verse: '20:39', from: '>Lege', to: '‚Lege' }
+- { translation: abuRida, verse: '20:39', from: 'wird.“', to: 'wird.‘' }
+- { translation: abuRida, verse: '20:40', from: '„Soll', to: '‚Soll' }
+- { translation: abuRida, verse: '20:40', from: 'könnte?“', to: 'könnte?‘' }
+- { translation: abuRida, verse: '20:47', from: '„Wir sind', to: '‚Wir sind' }
+- { translation: abuRida, verse: '20:48', from: 'abwendet.““', to: 'abwendet.‘“' }
+- { translation: abuRida, verse: '20:53', from: 'hernieder sendet', to: 'herniedersendet' }
+- { translation: abuRida, verse: '20:61', from: 'Enttäu schung', to: 'Enttäuschung' }
+- { translation: abuRida, verse: '20:94', from: '„Du hast', to: '‚Du hast' }
+- { translation: abuRida, verse: '20:94', from: 'beachtet.““', to: 'beachtet.‘“' }
+- { translation: abuRida, verse: '20:96', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '20:97', from: '„Berührt (mich) nicht“', to: '‚Berührt (mich) nicht‘' }
+- { translation: abuRida, verse: '20:97', from: '„Gott“', to: '‚Gott‘' }
+- { translation: abuRida, verse: '20:103', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '20:106', from: 'zurück lassen', to: 'zurücklassen' }
+- { translation: abuRida, verse: '21:14', from: '“ O', to: '„O' }
+- { translation: abuRida, verse: '21:29', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '21:35', from: 'zu rückgebracht', to: 'zurückgebracht' }
+- { translation: abuRida, verse: '21:45', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '21:51', from: 'Recht schaffenheit', to: 'Rechtschaffenheit' }
+- { translation: abuRida, verse: '21:108', from: '“ Mir', to: '„Mir' }
+- { translation: abuRida, verse: '21:109', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '21:112', from: 'Wahr heit', to: 'Wahrheit' }
+- { translation: abuRida, verse: '22:15', from: 'hinweg nehmen', to: 'hinwegnehmen' }
+- { translation: abuRida, verse: '22:23', from: 'Annspangen', to: 'Armspangen' }
+- { translation: abuRida, verse: '22:27', from: 'entfernsten', to: 'entferntesten' }
+- { translation: abuRida, verse: '22:35', from: '; deren', to: 'deren' }
+- { translation: abuRida, verse: '23:28', from: '„Alles', to: '‚Alles' }
+- { translation: abuRida, verse: '23:28', from: 'hat!“.', to: 'hat!‘' }
+- { translation: abuRida, verse: '23:29', from: '„Mein Herr', to: '‚Mein Herr' }
+- { translation: abuRida, verse: '23:29', from: 'sorgt.““', to: 'sorgt.‘“' }
+- { translation: abuRida, verse: '23:48', from: 'venichtet', to: 'vernichtet' }
+- { translation: abuRida, verse: '23:82', from: 'aufer weckt', to: 'auferweckt' }
+- { translation: abuRida, verse: '23:109', from: '„Unser', to: '‚Unser' }
+- { translation: abuRida, verse: '23:109', from: 'Erbarmer.“', to: 'Erbarmer.‘' }
+- { translation: abuRida, verse: '23:114', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '23:117', from: 'kei nen', to: 'keinen' }
+- { translation: abuRida, verse: '24:11', from: 'erlei den', to: 'erleiden' }
+- { translation: abuRida, verse: '25:8', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '25:27', from: '“ O', to: '„O' }
+- { translation: abuRida, verse: '25:54', from: 'All mächtig', to: 'Allmächtig' }
+- { translation: abuRida, verse: '25:57', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '25:65', from: 'wahr lich', to: 'wahrlich' }
+- { translation: abuRida, verse: '25:72', from: 'un terwegs', to: 'unterwegs' }
+- { translation: abuRida, verse: '26:5', from: 'Aller barmer', to: 'Allerbarmer' }
+- { translation: abuRida, verse: '26:16', from: '„Wir beide', to: '‚Wir beide' }
+- { translation: abuRida, verse: '26:17', from: 'zie hen', to: 'ziehen' }
+- { translation: abuRida, verse: '26:17', from: 'ziehen.““', to: 'ziehen.‘“' }
+- { translation: abuRida, verse: '26:20', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '26:26', from: '“ Er', to: '„Er' }
+- { translation: abuRida, verse: '26:49', from: 'wech selweise', to: 'wechselweise' }
+- { translation: abuRida, verse: '26:52', from: 'werden “', to: 'werden.“' }
+- { translation: abuRida, verse: '26:99', from: 'irre führten', to: 'irreführten' }
+- { translation: abuRida, verse: '26:136', from: 'pre digst', to: 'predigst' }
+- { translation: abuRida, verse: '26:142', from: 'Bruder, Sahih', to: 'Bruder Salih' }
+- { translation: abuRida, verse: '26:168', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '26:172', from: 'an deren', to: 'anderen' }
+- { translation: abuRida, verse: '26:177', from: 'gottes fürchtig', to: 'gottesfürchtig' }
+- { translation: abuRida, verse: '26:178', from: 'ver trauenswürdiger', to: 'vertrauenswürdiger' }
+- { translation: abuRida, verse: '26:216', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '27:7', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '27:15', from: '“ Alles', to: '„Alles' }
+- { translation: abuRida, verse: '27:19', from: 'sagte: Mein', to: 'sagte: „Mein' }
+- { translation: abuRida, verse: '27:22', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '27:30', from: '„Im Namen', to: '‚Im Namen' }
+- { translation: abuRida, verse: '27:31', from: 'Ergebenheit.““', to: 'Ergebenheit.‘“' }
+- { translation: abuRida, verse: '27:39', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '27:40', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '27:43', from: 'Volk.“', to: 'Volk.' }
+- { translation: abuRida, verse: '27:49', from: '„Wir waren', to: '‚Wir waren' }
+- { translation: abuRida, verse: '27:49', from: 'Wahrheit.““', to: 'Wahrheit.‘“' }
+- { translation: abuRida, verse: '27:70', from: 'Ranken', to: 'Ränken' }
+- { translation: abuRida, verse: '27:92', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '28:22', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '28:23', from: '“ Was', to: '„Was' }
+- { translation: abuRida, verse: '28:27', from: 'finden.', to: 'finden.“' }
+- { translation: abuRida, verse: '28:27', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '28:30', from: 'angerufen: O', to: 'angerufen: „O' }
+- { translation: abuRida, verse: '28:38', from: 'au ßer', to: 'außer' }
+- { translation: abuRida, verse: '28:58', from: 'Wohnstät ten', to: 'Wohnstätten' }
+- { translation: abuRida, verse: '28:59', from: 'ge frevelt', to: 'gefrevelt' }
+- { translation: abuRida, verse: '28:83', from: 'Gottesfürchti gen', to: 'Gottesfürchtigen' }
+- { translation: abuRida, verse: '29:3', from: 'er kennen', to: 'erkennen' }
+- { translation: abuRida, verse: '29:25', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '29:26', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '29:28', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '29:32', from: '“Sie', to: '“ Sie' }
+- { translation: abuRida, verse: '30:39', from: 'ver mehre', to: 'vermehre' }
+- { translation: abuRida, verse: '30:43', from: 'auseinan derbrechen', to: 'auseinanderbrechen' }
+- { translation: abuRida, verse: '30:55', from: '(Selbsttäuschung', to: '(Selbst)täuschung' }
+- { translation: abuRida, verse: '30:56', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '30:58', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '31:6', from: 'füh ren', to: 'führen' }
+- { translation: abuRida, verse: '32:5', from: 'An gelegenheiten', to: 'Angelegenheiten' }
+- { translation: abuRida, verse: '33:17', from: 'erweisen?', to: 'erweisen?“' }
+- { translation: abuRida, verse: '33:36', from: 'of fenkundiger', to: 'offenkundiger' }
+- { translation: abuRida, verse: '33:37', from: 'Be fehl', to: 'Befehl' }
+- { translation: abuRida, verse: '33:39', from: 'Allah s Botschaften', to: 'Allahs Botschaften' }
+- { translation: abuRida, verse: '33:46', from: 'lichtspendene', to: 'lichtspendende' }
+- { translation: abuRida, verse: '33:57', from: 'berei tet', to: 'bereitet' }
+- { translation: abuRida, verse: '34:2', from: 'All verzeihende', to: 'Allverzeihende' }
+- { translation: abuRida, verse: '34:25', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '34:33', from: 'Nac ken', to: 'Nacken' }
+- { translation: abuRida, verse: '34:46', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '34:47', from: 'Dinge.', to: 'Dinge.“' }
+- { translation: abuRida, verse: '34:47', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '35:35', from: 'Müdigkeit.', to: 'Müdigkeit.“' }
+- { translation: abuRida, verse: '36:15', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '36:47', from: 'gegeben bat', to: 'gegeben hat' }
+- { translation: abuRida, verse: '37:22', from: '(Gleichgesinnungs)Paare', to: '(Gleichgesinnungs-)Paare' }
+- { translation: abuRida, verse: '37:51', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '37:52', from: '„Hältst', to: '‚Hältst' }
+- { translation: abuRida, verse: '37:53', from: 'werden?““', to: 'werden?‘“' }
+- { translation: abuRida, verse: '37:62', from: 'Zaqqwn', to: 'Zaqqum' }
+- { translation: abuRida, verse: '37:68', from: 'zurück kehren', to: 'zurückkehren' }
+- { translation: abuRida, verse: '37:98', from: 'Niedrig sten', to: 'Niedrigsten' }
+- { translation: abuRida, verse: '37:102', from: 'sagte er. O', to: 'sagte er: „O' }
 - { translation: abuRida, verse: '37:125', from: '8a`1', to: 'Ba`l' }
+- { translation: abuRida, verse: '37:158', from: 'Blutsverwandschaft', to: 'Blutsverwandtschaft' }
+- { translation: abuRida, verse: '38:8', from: 'Er mahnung', to: 'Ermahnung' }
+- { translation: abuRida, verse: '38:23', from: '„Übergib es mir“', to: '‚Übergib es mir‘' }
+- { translation: abuRida, verse: '38:32', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '38:62', from: '“ Was', to: '„Was' }
+- { translation: abuRida, verse: '38:65', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '38:76', from: 'lch', to: 'Ich' }
 - { translation: abuRida, verse: '38:80', from: 'gewahrt', to: 'gewährt' }
+- { translation: abuRida, verse: '38:86', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '39:16', from: 'eben solche', to: 'ebensolche' }
+- { translation: abuRida, verse: '39:23', from: 'ha ben', to: 'haben' }
+- { translation: abuRida, verse: '39:38', from: '“ Allah', to: '„Allah' }
+- { translation: abuRida, verse: '39:55', from: 'wahrend', to: 'während' }
+- { translation: abuRida, verse: '39:56', from: '„O wehe', to: '‚O wehe' }
+- { translation: abuRida, verse: '39:56', from: 'Spöttern“', to: 'Spöttern‘' }
+- { translation: abuRida, verse: '39:57', from: '„Hätte', to: '‚Hätte' }
+- { translation: abuRida, verse: '39:57', from: 'gewesen“', to: 'gewesen‘' }
+- { translation: abuRida, verse: '39:58', from: '„Gäbe', to: '‚Gäbe' }
+- { translation: abuRida, verse: '39:58', from: 'tun.““', to: 'tun.‘“' }
+- { translation: abuRida, verse: '39:63', from: 'Allah s glauben', to: 'Allahs glauben' }
+- { translation: abuRida, verse: '39:73', from: 'Tffnen', to: 'öffnen' }
+- { translation: abuRida, verse: '40:27', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '40:28', from: '„Mein Herr ist Allah“', to: '‚Mein Herr ist Allah‘' }
+- { translation: abuRida, verse: '40:29', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '40:34', from: 'sagtet: Allah', to: 'sagtet: „Allah' }
+- { translation: abuRida, verse: '40:44', from: 'sage Und', to: 'sage. Und' }
+- { translation: abuRida, verse: '40:60', from: 'Aberheblich', to: 'überheblich' }
+- { translation: abuRida, verse: '41:6', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '41:13', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '41:14', from: 'sagten Sie', to: 'sagten sie' }
+- { translation: abuRida, verse: '41:21', from: '“ Warum', to: '„Warum' }
+- { translation: abuRida, verse: '41:33', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '41:50', from: 'si cherlich', to: 'sicherlich' }
+- { translation: abuRida, verse: '42:15', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '42:23', from: 'Ver wandten', to: 'Verwandten' }
+- { translation: abuRida, verse: '42:23', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '42:26', from: 'Gna denfülle', to: 'Gnadenfülle' }
+- { translation: abuRida, verse: '43:24', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '43:26', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '43:46', from: 'Welten “', to: 'Welten.“' }
+- { translation: abuRida, verse: '43:46', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '43:55', from: 'ertrankten', to: 'ertränkten' }
+- { translation: abuRida, verse: '43:77', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '44:39', from: 'rneisten', to: 'meisten' }
+- { translation: abuRida, verse: '45:9', from: 'schmahliche', to: 'schmähliche' }
+- { translation: abuRida, verse: '45:32', from: '„Die Verheißung', to: '‚Die Verheißung' }
+- { translation: abuRida, verse: '45:32', from: 'Zweifel“', to: 'Zweifel‘' }
+- { translation: abuRida, verse: '45:32', from: '„Wir wissen', to: '‚Wir wissen' }
+- { translation: abuRida, verse: '45:32', from: 'überzeugt.““', to: 'überzeugt.‘“' }
+- { translation: abuRida, verse: '46:9', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '46:20', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '47:17', from: 'Got tesfürchtigkeit', to: 'Gottesfürchtigkeit' }
+- { translation: abuRida, verse: '47:20', from: 'sa gen', to: 'sagen' }
+- { translation: abuRida, verse: '48:4', from: 'Glau ben', to: 'Glauben' }
+- { translation: abuRida, verse: '48:5', from: 'von Ihnen', to: 'von ihnen' }
+- { translation: abuRida, verse: '48:6', from: 'Götzen dienerinnen', to: 'Götzendienerinnen' }
+- { translation: abuRida, verse: '48:15', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '48:16', from: 'Islam Aber', to: 'Islam über' }
+- { translation: abuRida, verse: '48:16', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '48:21', from: 'vermöchtet', to: 'vermochtet' }
+- { translation: abuRida, verse: '49:9', from: 'Ge rechtigkeit', to: 'Gerechtigkeit' }
+- { translation: abuRida, verse: '49:14', from: '„Wir haben', to: '‚Wir haben' }
+- { translation: abuRida, verse: '49:14', from: 'angenommen“', to: 'angenommen‘' }
+- { translation: abuRida, verse: '49:14', from: 'lhr', to: 'Ihr' }
+- { translation: abuRida, verse: '50:16', from: 'Hals schlagader', to: 'Halsschlagader' }
+- { translation: abuRida, verse: '50:30', from: 'Gahannam::', to: 'Gahannam:' }
+- { translation: abuRida, verse: '51:24', from: 'ge kommen', to: 'gekommen' }
+- { translation: abuRida, verse: '51:45', from: 'vermöchten', to: 'vermochten' }
+- { translation: abuRida, verse: '53:19', from: 'AI-', to: 'Al-' }
+- { translation: abuRida, verse: '54:10', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '54:48', from: 'Ge sichtern', to: 'Gesichtern' }
+- { translation: abuRida, verse: '56:18', from: 'Krü gen', to: 'Krügen' }
+- { translation: abuRida, verse: '56:54', from: 'sie dendem', to: 'siedendem' }
+- { translation: abuRida, verse: '56:66', from: '“ Wir', to: '„Wir' }
+- { translation: abuRida, verse: '56:68', from: 'Was ser', to: 'Wasser' }
+- { translation: abuRida, verse: '56:86', from: 'Re chenschaft', to: 'Rechenschaft' }
+- { translation: abuRida, verse: '56:91', from: 'angehö ren', to: 'angehören' }
+- { translation: abuRida, verse: '57:27', from: 'Allah s Wohlgefallen', to: 'Allahs Wohlgefallen' }
+- { translation: abuRida, verse: '58:12', from: 'All verzeihend', to: 'Allverzeihend' }
+- { translation: abuRida, verse: '58:14', from: 'gehö ren', to: 'gehören' }
+- { translation: abuRida, verse: '59:16', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '60:4', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '60:12', from: 'Barmher zig', to: 'Barmherzig' }
+- { translation: abuRida, verse: '61:5', from: 'Allah s Gesandter', to: 'Allahs Gesandter' }
+- { translation: abuRida, verse: '61:6', from: 'sein “ Und', to: 'sein.“ Und' }
+- { translation: abuRida, verse: '63:3', from: 'be greifen', to: 'begreifen' }
+- { translation: abuRida, verse: '66:12', from: 'lmrans', to: 'Imrans' }
+- { translation: abuRida, verse: '67:7', from: 'hin eingeworfen', to: 'hineingeworfen' }
+- { translation: abuRida, verse: '67:9', from: '„Allah hat', to: '‚Allah hat' }
+- { translation: abuRida, verse: '67:9', from: 'Irrtum.““', to: 'Irrtum.‘“' }
+- { translation: abuRida, verse: '67:26', from: 'Sprich:“ Das', to: 'Sprich: „Das' }
+- { translation: abuRida, verse: '68:1', from: 'nie derschreiben', to: 'niederschreiben' }
+- { translation: abuRida, verse: '68:28', from: '„Warum', to: '‚Warum' }
+- { translation: abuRida, verse: '68:28', from: 'nicht?““', to: 'nicht?‘“' }
+- { translation: abuRida, verse: '69:4', from: 'Al- Qaria', to: 'Al-Qaria' }
+- { translation: abuRida, verse: '69:7', from: 'Palm stämme', to: 'Palmstämme' }
+- { translation: abuRida, verse: '71:10', from: '„Sucht', to: '‚Sucht' }
+- { translation: abuRida, verse: '71:11', from: 'her niedersenden', to: 'herniedersenden' }
+- { translation: abuRida, verse: '71:20', from: 'möget.““', to: 'möget.‘“' }
+- { translation: abuRida, verse: '71:23', from: '„Laßt', to: '‚Laßt' }
+- { translation: abuRida, verse: '71:23', from: 'Yagutund', to: 'Yagut und' }
+- { translation: abuRida, verse: '71:23', from: 'Nasr.“', to: 'Nasr.‘' }
+- { translation: abuRida, verse: '72:1', from: '„Wahrlich', to: '‚Wahrlich' }
+- { translation: abuRida, verse: '72:14', from: 'abgewichen.““', to: 'abgewichen.‘“' }
+- { translation: abuRida, verse: '72:20', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '72:21', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '72:23', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '72:25', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '76:4', from: 'Wahr lich', to: 'Wahrlich' }
+- { translation: abuRida, verse: '76:22', from: 'worden “', to: 'worden“' }
+- { translation: abuRida, verse: '76:28', from: 'setzten', to: 'setzen' }
+- { translation: abuRida, verse: '77:17', from: 'späte ren', to: 'späteren' }
+- { translation: abuRida, verse: '77:25', from: 'ge macht', to: 'gemacht' }
+- { translation: abuRida, verse: '79:18', from: '„Willst', to: '‚Willst' }
+- { translation: abuRida, verse: '79:19', from: 'mögest!““', to: 'mögest!‘“' }
+- { translation: abuRida, verse: '79:24', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '83:27', from: 'beige mischt', to: 'beigemischt' }
+- { translation: abuRida, verse: '84:6', from: 'sollstIhm', to: 'sollst Ihm' }
+- { translation: abuRida, verse: '85:14', from: 'Liebvolle', to: 'Liebevolle' }
+- { translation: abuRida, verse: '90:6', from: 'lch', to: 'Ich' }
+- { translation: abuRida, verse: '92:14', from: 'loderenden', to: 'lodernden' }
+- { translation: abuRida, verse: '98:1', from: 'nichtbefreit', to: 'nicht befreit' }
+- { translation: abuRida, verse: '98:3', from: 'geradlinigeVorschriften', to: 'geradlinige Vorschriften' }
+- { translation: abuRida, verse: '98:4', from: 'alsbis', to: 'als bis' }
+- { translation: abuRida, verse: '101:2', from: 'AI-', to: 'Al-' }
+- { translation: abuRida, verse: '110:3', from: 'an nimmt', to: 'annimmt' }
+- { translation: abuRida, verse: '114:1', from: 'lch', to: 'Ich' }
