@@ -17,7 +17,6 @@ from versweise_server.search.router import router as search_router
 from versweise_server.settings import Settings
 from versweise_server.topics.router import router as topics_router
 
-MAX_BODY_BYTES = 16 * 1024
 GZIP_LEVEL = 5
 
 
@@ -28,7 +27,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         title="Versweise content API",
         version="1.0.0",
         lifespan=partial(manage_resources, settings),
-        max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         exception_handlers={
             RequestValidationError: handle_validation_error,

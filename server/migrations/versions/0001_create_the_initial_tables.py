@@ -47,7 +47,7 @@ def upgrade() -> None:
         sa.Column("published_week", sa.String(), nullable=False),
         sa.Column("changed_week", sa.String(), nullable=False),
         sa.Column("is_withdrawn", sa.Boolean(), nullable=False),
-        sa.Column("content", sa.JSON(), nullable=False),
+        sa.Column("topic_json", sa.String(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_topics")),
     )
     op.create_index(op.f("ix_topics_changed_week"), "topics", ["changed_week"], unique=False)

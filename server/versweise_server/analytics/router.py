@@ -6,7 +6,9 @@ from versweise_server.analytics.service import save_events
 from versweise_server.api.dependencies import CurrentTime, DatabaseConnection
 from versweise_server.api.errors import DATABASE_UNAVAILABLE_RESPONSE, describe_error
 
-router = APIRouter(tags=["analytics"])
+MAX_BODY_BYTES = 16 * 1024
+
+router = APIRouter(tags=["analytics"], max_body_size=MAX_BODY_BYTES)
 
 
 @router.post(

@@ -26,7 +26,9 @@ class StoredTopic:
 async def load_stored_topics(connection: AsyncConnection) -> list[StoredTopic]:
     query = select(TopicRow).order_by(TopicRow.published_week, TopicRow.id)
     result = await connection.execute(query)
-    return [StoredTopic(Topic.model_validate(row.content), row.is_withdrawn) for row in result]
+    return [
+        StoredTopic(Topic.model_validate_json(row.topic_json), row.is_withdrawn) for row in result
+    ]
 
 
 async def withdraw_topic(connection: AsyncConnection, topic_id: str, current_week: str) -> None:

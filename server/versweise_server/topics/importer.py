@@ -56,7 +56,7 @@ async def _save_topic(connection: AsyncConnection, file: TopicFile, current_week
         "published_week": file.topic.published_week,
         "changed_week": max(file.topic.published_week, current_week),
         "is_withdrawn": False,
-        "content": file.topic.model_dump(exclude_none=True),
+        "topic_json": file.topic.model_dump_json(exclude_none=True),
     }
     await connection.execute(
         insert(TopicRow)

@@ -1,6 +1,3 @@
-from typing import Any
-
-from sqlalchemy import JSON
 from sqlalchemy.orm import Mapped, mapped_column
 
 from versweise_server.database.base import Base
@@ -14,5 +11,5 @@ class TopicRow(Base):
     # The week of the last import or withdrawal, or published_week if that is later.
     changed_week: Mapped[str] = mapped_column(index=True)
     is_withdrawn: Mapped[bool]
-    # The serialized Topic schema.
-    content: Mapped[dict[str, Any]] = mapped_column(JSON)
+    # The validated Topic, serialized exactly as the API sends it.
+    topic_json: Mapped[str]

@@ -6,7 +6,7 @@ from versweise_server.api.dependencies import CurrentTime, DatabaseConnection
 from versweise_server.api.errors import DATABASE_UNAVAILABLE_RESPONSE
 from versweise_server.api.etag import create_conditional_response
 from versweise_server.iso_week import IsoWeek, get_week
-from versweise_server.topics.feed import load_topic_feed
+from versweise_server.topics.feed import load_feed_json
 from versweise_server.topics.live_updates import serve_live_updates
 from versweise_server.topics.schemas import TopicFeed
 
@@ -28,8 +28,8 @@ async def get_topics(
     since: Annotated[IsoWeek | None, Query(description="An ISO week, such as 2027-W01.")] = None,
 ) -> Response:
     """Return the topics published, changed or withdrawn in or after `since`; by default all."""
-    feed = await load_topic_feed(connection, since, get_week(now))
-    return create_conditional_response(request, feed.model_dump_json(exclude_none=True).encode())
+    feed_json = await load_feed_json(connection, since, get_week(now))
+    return create_conditional_response(request, feed_json)
 
 
 @router.websocket("/topics/updates")
