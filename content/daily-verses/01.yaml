@@ -26,7 +26,7 @@
   surah: 21
   ayah: 107
   explanation: >-
-    Ein einziges Wort beschreibt hier, wozu Muhammad gesandt wurde. Wie er selbst es verstand, zeigt ein Hadith bei Ibn Kathir: Man drängte ihn, die Götzendiener zu verwünschen, und er lehnte ab, denn er sei als Barmherzigkeit geschickt. Sie gilt allen, nach al-Dschalalain den Menschen wie den Dschinn. Glücklich macht sie den, der sie dankbar annimmt.
+    Ein einziges Wort beschreibt hier, wozu Muhammad gesandt wurde. Wie er selbst es verstand, zeigt ein Hadith bei Ibn Kathir: Man bat ihn, die Götzendiener zu verwünschen, und er lehnte ab, denn er sei als Barmherzigkeit geschickt. Sie gilt allen, nach al-Dschalalain den Menschen wie den Dschinn. Glücklich macht sie den, der sie dankbar annimmt.
   closingDuaId: among-the-witnesses
 - dayOfMonth: 6
   surah: 2
@@ -75,7 +75,7 @@
   ayah: 18
   explanation: >-
     Wenn schon das Zählen nicht gelingt, dann das Danken erst recht nicht, folgert al-Dschalalain. Daraus erklärt sich, warum ein Vers über Wohltaten mit der Vergebung endet. Allah beschenkt die Menschen nämlich weiter, obwohl sie hinter dem Geschuldeten zurückbleiben und Ihm nicht immer gehorchen. Einige dieser Gaben hat die Sure zuvor genannt, vom Vieh über den Regen bis zu den Sternen.
-  closingDuaId: help-to-remember
+  closingDuaId: thanks-for-shelter
 - dayOfMonth: 14
   surah: 33
   ayah: 3
@@ -86,20 +86,20 @@
   surah: 54
   ayah: 17
   explanation: >-
-    Das arabische Wort für „Bedenken“ umfasst hier zweierlei, das Einprägen und das Sichbesinnen. Für beides hat Allah den Koran zugänglich gemacht. Al-Dschalalain verweist darauf, dass Menschen ihn auswendig können. Die Frage am Schluss ist als Einladung zu hören: Lernt ihn und lasst euch von ihm etwas sagen. Die Sure wiederholt sie wie einen Kehrvers.
+    Das arabische Wort für „Bedenken“ umfasst hier zweierlei, das Einprägen und das Sichbesinnen. Für beides hat Allah den Koran zugänglich gemacht. Al-Dschalalain verweist darauf, dass Menschen ihn auswendig können. Die Frage am Schluss ist als Aufruf zu hören: Lernt ihn und lasst euch von ihm etwas sagen. Die Sure wiederholt sie wie einen Kehrvers.
   closingDuaId: increase-knowledge
 - dayOfMonth: 16
   surah: 39
   ayah: 53
   explanation: >-
-    Männer mit schwerer Schuld, darunter Mord, kamen zum Propheten. Seine Botschaft gefiel ihnen, doch sie zweifelten, ob sich ihre Vergangenheit noch gutmachen lasse. Darauf wurde nach Ibn Kathir dieser Vers offenbart. Das Wort „alle“ nimmt er ohne Abstriche, gleich wie groß und wie zahlreich die Sünden sind. Eine Voraussetzung nennt er: dass der Mensch bereut und umkehrt.
+    Götzendiener mit schwerer Schuld, darunter Mord, kamen zum Propheten. Seine Botschaft gefiel ihnen, doch sie zweifelten, ob sich ihre Vergangenheit noch gutmachen lasse. Darauf wurde nach Ibn Kathir dieser Vers offenbart. Das Wort „alle“ nimmt er ohne Abstriche, gleich wie groß und wie zahlreich die Sünden sind. Eine Voraussetzung nennt er: dass der Mensch bereut und umkehrt.
   closingDuaId: all-my-sins
 - dayOfMonth: 17
   surah: 1
   ayah: 5
   explanation: >-
     Im Arabischen steht das „Dir“ ganz vorn und wird wiederholt. Dadurch, erklärt Ibn Kathir, ist jeder andere ausgeschlossen: Wir dienen niemandem sonst und verlassen uns auf niemanden sonst. Auf diese beiden Gedanken führt er die ganze Religion zurück. Die erbetene Hilfe gilt nach al-Dschalalain schon dem Dienen selbst und darüber hinaus allen übrigen Anliegen.
-  closingDuaId: help-to-remember
+  closingDuaId: ibrahim-trust
 - dayOfMonth: 18
   surah: 29
   ayah: 69
@@ -110,13 +110,13 @@
   surah: 4
   ayah: 28
   explanation: >-
-    Leicht machen will Allah die Bestimmungen der Religion. Der Satz folgt auf einen Abschnitt über die Ehe und nennt die Absicht dahinter. Von diesem Zusammenhang her versteht al-Dschalalain auch die Schwäche: Dem Menschen fällt es schwer, seinem Verlangen und seinen Wünschen zu widerstehen. Eben so ist er erschaffen, und die Erleichterung trägt dem Rechnung.
+    Leicht machen will Allah die Bestimmungen der Religion. Der Satz folgt auf einen Abschnitt über die Ehe und nennt die Absicht dahinter. Die Schwäche sieht al-Dschalalain darin, dass der Mensch der sinnlichen Anziehung und seinen Begierden nur mit Mühe widersteht. So ist er erschaffen, und die Erleichterung trägt dem Rechnung.
   closingDuaId: cave-mercy
 - dayOfMonth: 20
   surah: 93
   ayah: 5
   explanation: >-
-    Was gegeben wird, lässt der Vers offen; genannt ist nur die Wirkung. Al-Dschalalain denkt an eine überreiche Gabe im Jenseits. Dazu überliefert er, wie der Prophet die Zusage aufnahm: Er werde nicht zufrieden sein, solange auch nur einer aus seiner Gemeinschaft nicht gerettet sei. Mit diesem Versprechen endet die Antwort an jene, die ihn von Allah verlassen glaubten.
+    Was gegeben wird, lässt der Vers offen; genannt ist nur die Wirkung. Al-Dschalalain denkt an eine überreiche Gabe im Jenseits. Dazu überliefert er, wie der Prophet die Zusage aufnahm: Er werde nicht zufrieden sein, solange auch nur einer aus seiner Gemeinschaft im Feuer sei. Mit diesem Versprechen endet die Antwort an jene, die ihn von Allah verlassen glaubten.
   closingDuaId: musa-need
 - dayOfMonth: 21
   surah: 55
@@ -134,7 +134,7 @@
   surah: 50
   ayah: 16
   explanation: >-
-    Das Einflüstern der Seele ist das stumme Selbstgespräch eines Menschen. Allah kennt es, rechnet es aber nach einem Hadith nicht an, solange weder Wort noch Tat daraus wird. Die Ader verläuft an beiden Seiten des Halses. Noch näher ist Er nach al-Dschalalain durch Sein Wissen. Ibn Kathir achtet dagegen auf das „Wir“ und denkt an Allahs Engel.
+    Das Einflüstern der Seele ist das stumme Selbstgespräch eines Menschen. Allah kennt es, rechnet es aber nach einem Hadith der Gemeinschaft des Propheten nicht an, solange weder Wort noch Tat daraus wird. Die Ader verläuft an beiden Seiten des Halses. Noch näher ist Er nach al-Dschalalain durch Sein Wissen. Ibn Kathir achtet dagegen auf das „Wir“ und denkt an Allahs Engel.
   closingDuaId: all-my-sins
 - dayOfMonth: 24
   surah: 9
@@ -159,12 +159,12 @@
   ayah: 56
   explanation: >-
     „Ginn“ ist eine andere Schreibung für die Dschinn. Ihnen und den Menschen nennt der Vers den Zweck ihres Daseins. Einen Bedarf Allahs drückt das nicht aus, betont Ibn Kathir. Und wenn jemand Ihm nicht dient? Dann bleibt der Zweck dennoch bestehen, meint al-Dschalalain: Auch ein Stift ist zum Schreiben angespitzt, selbst wenn er danach liegen bleibt.
-  closingDuaId: help-to-remember
+  closingDuaId: direct-our-hearts
 - dayOfMonth: 28
   surah: 49
   ayah: 10
   explanation: >-
-    Brüder sind die Gläubigen durch ihre Religion, und das bleiben sie auch im Streit. Der Vers kam, nachdem zwei Sippen handgreiflich geworden waren. Was diese Verbundenheit bedeutet, zeigt Ibn Kathir mit Worten des Propheten: Ein Muslim tut dem anderen kein Unrecht und lässt ihn nicht im Stich. Und Allah hilft einem Menschen, solange dieser seinem Bruder hilft.
+    Brüder sind die Gläubigen durch ihre Religion, und das bleiben sie auch im Streit. Der Abschnitt wurde offenbart, nachdem zwei Sippen handgreiflich geworden waren. Was diese Verbundenheit bedeutet, zeigt Ibn Kathir mit Worten des Propheten: Ein Muslim tut dem anderen kein Unrecht und lässt ihn nicht im Stich. Und Allah hilft einem Menschen, solange dieser seinem Bruder hilft.
   closingDuaId: heart-without-grudge
 - dayOfMonth: 29
   surah: 57

@@ -80,7 +80,7 @@
   surah: 36
   ayah: 82
   explanation: >-
-    Ein Mann hielt dem Propheten einen morschen Knochen hin, zerrieb ihn und fragte, ob Allah den wohl wieder lebendig mache. Die Antwort am Ende der Sure Ya-Sin gipfelt in diesem Satz. „Befehl“ meint nach al-Dschalalain die Art, wie Allah handelt: Will Er etwas erschaffen, so ist es auf ein Wort hin da.
+    Einem Bericht zufolge zerrieb ein Mann einen verwitterten Knochen und wollte vom Propheten wissen, ob Allah den wohl wieder lebendig mache. Die Antwort am Ende der Sure Ya-Sin gipfelt in diesem Satz. „Befehl“ meint nach al-Dschalalain die Art, wie Allah handelt: Will Er etwas erschaffen, so ist es auf ein Wort hin da.
   closingDuaId: entrust-affairs
 - dayOfMonth: 15
   surah: 87

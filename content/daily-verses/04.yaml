@@ -32,7 +32,7 @@
   surah: 25
   ayah: 62
   explanation: >-
-    Al-Dschalalain liest den Vers so, dass Nacht und Tag einander nachfolgen und vertreten. Darin liegt eine zweite Gelegenheit: Wem am Abend einfällt, was er tagsüber an Gutem versäumt hat, der kann es in der Nacht tun, und umgekehrt. Dieses Sicherinnern ist mit „bedenken“ gemeint. Die Dankbarkeit gilt dem, was Allah zu beiden Zeiten schenkt.
+    Al-Dschalalain liest den Vers so, dass Nacht und Tag einander nachfolgen und vertreten. Darin liegt eine zweite Gelegenheit: Wem am Abend einfällt, was er tagsüber an Gutem versäumt hat, der kann es in der Nacht tun, und umgekehrt. Dieses Erinnern ist mit „bedenken“ gemeint. Die Dankbarkeit gilt dem, was Allah zu beiden Zeiten schenkt.
   closingDuaId: help-to-remember
 - dayOfMonth: 7
   surah: 29
@@ -68,7 +68,7 @@
   surah: 20
   ayah: 112
   explanation: >-
-    Unrecht und Minderung klingen ähnlich, bezeichnen für al-Dschalalain aber zwei verschiedene Sorgen. Die eine wäre, dass einem mehr Schlechtes angelastet wird, als man getan hat. Die andere, dass vom Guten etwas unter den Tisch fällt. Beide sind unbegründet. Der Vers beschließt eine Schilderung des Jüngsten Tages, an dem alle Stimmen verstummen und nur noch Schritte zu hören sind.
+    Unrecht und Minderung klingen ähnlich, bezeichnen für al-Dschalalain aber zwei verschiedene Sorgen. Die eine wäre, dass einem mehr Schlechtes angelastet wird, als man getan hat. Die andere, dass vom Guten etwas unter den Tisch fällt. Beide sind unbegründet. Der Vers beschließt eine Schilderung des Jüngsten Tages, an dem alle Stimmen sich senken und nur noch Schritte zu hören sind.
   closingDuaId: accept-from-us
 - dayOfMonth: 13
   surah: 14
@@ -116,7 +116,7 @@
   surah: 3
   ayah: 139
   explanation: >-
-    Diese Worte galten Menschen, die gerade verloren hatten. Bei Uhud waren die Muslime geschlagen worden; nun sollten sie gegenüber ihren Gegnern nicht erlahmen und dem Erlittenen nicht nachtrauern. Die Oberhand meint nach al-Dschalalain den Sieg über jene Gegner. Die Bedingung am Schluss bezieht er auf alles zuvor Gesagte und ergänzt ein Wort: wenn ihr wahrhaft gläubig seid.
+    Diese Worte galten Menschen, die gerade verloren hatten. Bei Uhud waren die Muslime geschlagen worden; nun sollten sie im Kampf gegen ihre Gegner nicht erlahmen und dem Erlittenen nicht nachtrauern. Die Oberhand meint nach al-Dschalalain den Sieg über jene Gegner. Die Bedingung am Schluss bezieht er auf alles zuvor Gesagte und ergänzt ein Wort: wenn ihr wahrhaft gläubig seid.
   closingDuaId: hasbunallah
 - dayOfMonth: 21
   surah: 17
@@ -152,7 +152,7 @@
   surah: 16
   ayah: 12
   explanation: >-
-    Nach dem Regen und den Früchten des Feldes richtet die Sure den Blick nach oben. Auch die Tageszeiten und die Gestirne stehen im Dienst der Menschen; von den Sternen heißt es wenig später, dass man nachts an ihnen Weg und Gebetsrichtung findet. Den Befehl, dem sie folgen, erklärt al-Dschalalain als Allahs Willen. Begreifen bedeutet für ihn, einer Sache gründlich nachzugehen.
+    Nach dem Regen und den Früchten des Feldes richtet die Sure den Blick nach oben. Auch die Tageszeiten und die Gestirne stehen im Dienst der Menschen; von den Sternen heißt es wenig später, dass man an ihnen den Weg findet. Den Befehl, dem sie folgen, erklärt al-Dschalalain als Allahs Willen. Begreifen bedeutet für ihn, einer Sache gründlich nachzugehen.
   closingDuaId: creation-with-purpose
 - dayOfMonth: 27
   surah: 85

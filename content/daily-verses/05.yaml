@@ -8,7 +8,7 @@
   surah: 41
   ayah: 34
   explanation: >-
-    Wie sieht die bessere Tat aus? Wer angefahren wird, bleibt geduldig, wer Grobheit erlebt, besonnen, und wer verletzt wurde, verzeiht. Diese Beispiele stammen von al-Dschalalain. Ibn Kathir beschreibt, was dadurch im Gegenüber geschieht: Die unerwartete Güte führt ihn zur Versöhnung, bis er sich um den früheren Gegner sorgt wie um einen vertrauten Menschen.
+    Wie sieht die bessere Tat aus? Wer angefahren wird, bleibt geduldig, wer Grobheit erlebt, besonnen, und wer verletzt wurde, verzeiht. Diese Beispiele stammen von al-Dschalalain. Ibn Kathir beschreibt, was dadurch im Gegenüber geschieht: Die Güte führt den anderen zur Versöhnung, bis er sich um den früheren Gegner sorgt wie um einen vertrauten Menschen.
   closingDuaId: heart-without-grudge
 - dayOfMonth: 3
   surah: 37
@@ -32,7 +32,7 @@
   surah: 39
   ayah: 10
   explanation: >-
-    „Ohne Berechnung“ veranschaulicht al-Dschalalain mit zwei Geräten vom Markt: Für diesen Lohn wird weder ein Hohlmaß noch eine Waage benutzt. Er gilt Menschen, die im Gehorsam durchhalten und ertragen, womit sie geprüft werden. Das Gute für die Gutes Tuenden ist bei ihm das Paradies. Die weite Erde erinnert daran, dass man aus einer schlechten Umgebung fortziehen kann.
+    „Ohne Berechnung“ veranschaulicht al-Dschalalain mit zwei Geräten vom Markt: Für diesen Lohn wird weder ein Hohlmaß noch eine Waage benutzt. Er gilt Menschen, die im Gehorsam durchhalten und ertragen, womit sie geprüft werden. Anders als die Übersetzung sieht er im zugesagten Guten das Paradies. Die weite Erde war für die Angesprochenen ein Aufruf, von dort fortzuziehen, wo Unglaube und Verwerfliches sie umgaben.
   closingDuaId: pour-out-patience
 - dayOfMonth: 7
   surah: 3
@@ -104,7 +104,7 @@
   surah: 35
   ayah: 38
   explanation: >-
-    Das „Innerste der Brüste“ ist das, was ein Mensch im Herzen trägt. Al-Dschalalain liest den zweiten Satz als Stütze für den ersten: Wer sogar dorthin sieht, dem ist das Übrige umso eher bekannt. Er fügt gleich hinzu, dass dieses Umso-eher vom Menschen her gedacht ist, nach dessen Erfahrung das eine schwerer zu erkennen ist als das andere.
+    Das „Innerste der Brüste“ ist das, was ein Mensch im Herzen trägt. Al-Dschalalain liest den zweiten Satz als Stütze für den ersten: Wer sogar dorthin sieht, dem ist das Übrige umso eher bekannt. Er fügt gleich hinzu, dass diese Abstufung nur vom Standpunkt der Menschen aus gedacht ist.
   closingDuaId: purify-my-soul
 - dayOfMonth: 19
   surah: 31
@@ -158,7 +158,7 @@
   surah: 62
   ayah: 1
   explanation: >-
-    Die ganze Schöpfung tut hier, was einer der vier Namen ausdrückt. Preisen heißt nämlich, alles Unangemessene von Allah fernzuhalten, und „der Heilige“ ist nach al-Dschalalain eben Der, dem nichts Unangemessenes anhaftet. Mächtig ist Er in Seinem Reich, weise in Seinem Werk. Nach diesem Auftakt spricht die Sure von Seiner Gabe an die Araber: einem Gesandten aus ihrer Mitte.
+    Die ganze Schöpfung tut hier, was einer der vier Namen ausdrückt. Preisen heißt nämlich, alles Unangemessene von Allah fernzuhalten, und der Heilige ist nach al-Dschalalain eben Der, dem nichts Unangemessenes anhaftet. Mächtig ist Er in Seinem Reich, weise in Seinem Werk. Nach diesem Auftakt spricht die Sure von Seiner Gabe an die Araber: einem Gesandten aus ihrer Mitte.
   closingDuaId: antas-salam
 - dayOfMonth: 28
   surah: 24

@@ -26,7 +26,7 @@
   surah: 64
   ayah: 16
   explanation: >-
-    „Soweit ihr könnt“ setzt der Forderung ein menschliches Maß. An anderer Stelle verlangt der Koran eine Gottesfurcht, wie sie Allah gebührt; nach al-Dschalalain ist dieser Vers an deren Stelle getreten. Zuhören soll man mit der Bereitschaft, das Gehörte anzunehmen. Und was jemand für Gutes ausgibt, kommt ihm selbst zugute. Gewonnen hat am Ende, wer vom eigenen Geiz verschont bleibt.
+    „Soweit ihr könnt“ setzt der Forderung ein menschliches Maß. Anderswo verlangt der Koran eine Gottesfurcht, wie sie Allah gebührt; nach al-Dschalalain ist dieser Vers an die Stelle jener Forderung getreten. Zuhören soll man mit der Bereitschaft, das Gehörte anzunehmen. Und was jemand für Gutes ausgibt, kommt ihm selbst zugute. Gewonnen hat am Ende, wer vom eigenen Geiz verschont bleibt.
   closingDuaId: purify-my-soul
 - dayOfMonth: 6
   surah: 42
@@ -56,7 +56,7 @@
   surah: 10
   ayah: 25
   explanation: >-
-    Die Wohnstätte des Friedens ist das Paradies; Friede meint dabei, vor allem Schaden sicher zu sein. Die Einladung dorthin ergeht als Ruf zum Glauben, und der gerade Weg ist nach al-Dschalalain der Islam. Der Vers bildet ein Gegenstück zu dem Gleichnis davor, in dem das irdische Leben wie ein blühendes Feld ist, das plötzlich abgemäht daliegt.
+    Die Wohnstätte des Friedens ist das Paradies; Friede meint dabei, vor jedem Schaden sicher zu sein. Die Einladung dorthin ergeht als Ruf zum Glauben, und der gerade Weg ist nach al-Dschalalain der Islam. Der Vers bildet ein Gegenstück zu dem Gleichnis davor, in dem das irdische Leben wie ein blühendes Feld ist, das plötzlich abgemäht daliegt.
   closingDuaId: antas-salam
 - dayOfMonth: 11
   surah: 26
@@ -86,7 +86,7 @@
   surah: 41
   ayah: 46
   explanation: >-
-    Jede Tat kehrt zu dem zurück, der sie getan hat, mit ihrem Nutzen oder ihrem Schaden. Im letzten Satz steht auf Arabisch eine Steigerungsform, als ginge es nur um großes Unrecht. Al-Dschalalain stellt klar, dass jedes Unrecht verneint wird. Als Beleg dient ihm ein anderer Vers, nach dem Allah nicht einmal im Gewicht eines Stäubchens ungerecht ist.
+    Jede Tat kehrt zu dem zurück, der sie getan hat, mit ihrem Nutzen oder ihrem Schaden. Den letzten Satz versteht al-Dschalalain ohne jede Einschränkung: Von Allah geht überhaupt kein Unrecht aus, auch kein geringes. Als Beleg dient ihm ein anderer Vers, nach dem Allah nicht einmal im Gewicht eines Stäubchens ungerecht ist.
   closingDuaId: guide-and-direct
 - dayOfMonth: 16
   surah: 2
@@ -116,7 +116,7 @@
   surah: 30
   ayah: 17
   explanation: >-
-    Was wie ein Ausruf klingt, ist für al-Dschalalain eine Einladung: Preist Allah, und das heißt hier, betet. Den Abend erreicht man mit zwei Gebeten, dem nach Sonnenuntergang und dem zur Nacht, den Morgen mit dem Frühgebet. Der nächste Vers ergänzt Nachmittag und Mittag. Zusammen ergeben beide Verse so die fünf Gebetszeiten eines Tages.
+    Was wie ein Ausruf klingt, ist für al-Dschalalain eine Aufforderung: Preist Allah, und das heißt hier, betet. Den Abend erreicht man mit zwei Gebeten, dem nach Sonnenuntergang und dem zur Nacht, den Morgen mit dem Frühgebet. Der nächste Vers ergänzt Nachmittag und Mittag. Zusammen ergeben beide Verse so die fünf Gebetszeiten eines Tages.
   closingDuaId: steadfast-in-prayer
 - dayOfMonth: 21
   surah: 35
@@ -164,7 +164,7 @@
   surah: 3
   ayah: 96
   explanation: >-
-    Bakka ist ein anderer Name für Mekka, das Haus also die Kaaba. Erstes heißt es als früheste Stätte der Anbetung auf der Erde; al-Aqsa kam nach einem Hadith vierzig Jahre später. Der Vers antwortete Leuten, die ihre eigene Gebetsrichtung für die ältere erklärten. Eine Rechtleitung ist das Haus, weil sich die Menschen im Gebet dorthin wenden.
+    Bakka ist ein anderer Name für Mekka, das Haus also die Kaaba. Es war die früheste Stätte der Anbetung auf der Erde; al-Aqsa kam nach einem Hadith vierzig Jahre später. Der Vers antwortete Leuten, die ihre eigene Gebetsrichtung für die ältere erklärten. Eine Rechtleitung ist das Haus, weil sich die Menschen im Gebet dorthin wenden.
   closingDuaId: thanks-for-guidance
 - dayOfMonth: 29
   surah: 73

@@ -62,7 +62,7 @@
   surah: 108
   ayah: 1
   explanation: >-
-    Der Name bleibt unübersetzt, und al-Dschalalain gibt ihm zwei Bedeutungen. Er bezeichnet einen Fluss im Paradies, an dem sich die Gemeinschaft des Propheten einfinden wird. Zugleich heißt er Gutes in Fülle, wozu der Koran und die Fürsprache gehören. Muhammad hörte diese Worte, als sein Sohn gestorben war und ein Gegner ihn deshalb verhöhnte.
+    Der Name bleibt unübersetzt, und al-Dschalalain gibt ihm zwei Bedeutungen. Er bezeichnet einen Fluss im Paradies, an dem sich die Gemeinschaft des Propheten einfinden wird. Zugleich heißt er Gutes in Fülle, wozu der Koran und die Fürsprache gehören. Der Schluss der kurzen Sure antwortet einem Gegner, der Muhammad nach dem Tod seines Sohnes verhöhnt hatte.
   closingDuaId: help-to-remember
 - dayOfMonth: 12
   surah: 40
@@ -74,7 +74,7 @@
   surah: 7
   ayah: 56
   explanation: >-
-    Zwei Regungen sollen das Bittgebet begleiten. Die Furcht denkt an die Rechenschaft vor Allah, das „Begehren“ ist die Hoffnung auf Sein Erbarmen, und von diesem sagt der Schluss, es sei nahe. Die Ordnung der Erde führt al-Dschalalain darauf zurück, dass Gesandte geschickt wurden. Gestört wird sie durch Götzendienst und Ungehorsam; Gutes tut, wer Allah gehorcht.
+    Zwei Regungen sollen das Bittgebet begleiten. Die Furcht gilt Allahs Strafe, das „Begehren“ ist die Hoffnung auf Sein Erbarmen, und von diesem sagt der Schluss, es sei nahe. Die Ordnung der Erde führt al-Dschalalain darauf zurück, dass Gesandte geschickt wurden. Gestört wird sie durch Götzendienst und Ungehorsam; Gutes tut, wer Allah gehorcht.
   closingDuaId: forgive-and-have-mercy
 - dayOfMonth: 14
   surah: 2
@@ -110,7 +110,7 @@
   surah: 46
   ayah: 13
   explanation: >-
-    Auf einen kurzen Satz folgt ein ganzes Leben. Zuerst bekennt ein Mensch, wer sein Herr ist; das „hierauf“ leitet zu dem über, was daraus wird. Sich recht zu verhalten bedeutet nach al-Dschalalain, geradlinig beim Gehorsam zu bleiben. Gesagt wurde das über Gläubige, auf die ihre Gegner herabsahen: Wäre der Glaube etwas wert, meinten diese, hätten sie ihn selbst zuerst gehabt.
+    Auf einen kurzen Satz folgt ein ganzes Leben. Zuerst bekennt ein Mensch, wer sein Herr ist; das „hierauf“ leitet zu dem über, was daraus wird. Sich recht zu verhalten bedeutet nach al-Dschalalain, geradlinig beim Gehorsam zu bleiben. Kurz zuvor kommen Gegner zu Wort, die auf die Gläubigen herabsahen: Wäre der Glaube etwas wert, meinten sie, hätten sie ihn selbst zuerst gehabt.
   closingDuaId: turner-of-hearts
 - dayOfMonth: 20
   surah: 22
@@ -128,7 +128,7 @@
   surah: 41
   ayah: 39
   explanation: >-
-    Ein Wort, das sonst Menschen beschreibt, gilt hier dem Boden. „Demütig“ liegt er da, solange er ausgedörrt und kahl ist. Dann kommt das Wasser, und al-Dschalalain schildert die Veränderung: Die Erde rührt sich, geht auf und wölbt sich empor. Dieser sichtbare Vorgang steht für einen, den noch niemand gesehen hat, die Belebung der Toten.
+    Ein Wort, das sonst Menschen beschreibt, gilt hier dem Boden. „Demütig“ liegt er da, solange er ausgedörrt und kahl ist. Dann kommt das Wasser, und al-Dschalalain schildert die Veränderung: Die Erde rührt sich, geht auf und wölbt sich empor. Dieser sichtbare Vorgang steht für einen, der noch aussteht, die Belebung der Toten.
   closingDuaId: ya-hayyu-ya-qayyum
 - dayOfMonth: 23
   surah: 33
@@ -164,7 +164,7 @@
   surah: 29
   ayah: 45
   explanation: >-
-    Wie kann ein Gebet von etwas abhalten? Für al-Dschalalain tut es das, während man es verrichtet. Ibn Kathir blickt auf die Gewohnheit: Regelmäßiges Beten bringt einen Menschen mit der Zeit dazu, Schlechtes aufzugeben. Beim Wort „größer“ fehlt im Vers der Vergleich. Al-Dschalalain setzt die anderen guten Werke ein, die das Gedenken allesamt übertrifft.
+    Wie kann ein Gebet von etwas abhalten? Für al-Dschalalain tut es das, während man es verrichtet. Ibn Kathir blickt auf die Gewohnheit: Regelmäßiges Beten bringt einen Menschen mit der Zeit dazu, Schlechtes aufzugeben. Beim Wort „größer“ fehlt im Vers der Vergleich. Nach al-Dschalalain steht das Gedenken über den anderen guten Werken.
   closingDuaId: steadfast-in-prayer
 - dayOfMonth: 29
   surah: 13
@@ -182,5 +182,5 @@
   surah: 57
   ayah: 11
   explanation: >-
-    Der Aufruf zum Spenden, zu dem dieser Vers gehört, erging vor dem Zug nach Tabuk. Gut wird das Darlehen durch die Absicht: Man gibt sein Geld für Allah. Zurück kommt es mindestens zehnfach. Der treffliche Lohn ist nach al-Dschalalain noch etwas Zusätzliches, denn mit ihm sind Allahs Wohlgefallen und Seine Zuwendung verbunden.
+    Der Aufruf zum Spenden, zu dem dieser Vers gehört, erging anlässlich des Zuges nach Tabuk. Gut wird das Darlehen durch die Absicht: Man gibt sein Geld für Allah. Zurück kommt es mindestens zehnfach. Der treffliche Lohn ist nach al-Dschalalain noch etwas Zusätzliches, denn mit ihm sind Allahs Wohlgefallen und Seine Zuwendung verbunden.
   closingDuaId: accept-from-us

@@ -20,7 +20,7 @@
   surah: 3
   ayah: 104
   explanation: >-
-    Die Worte „aus euch“ lassen zwei Lesarten zu. Al-Dschalalain versteht sie von einem Teil der Gläubigen, denn die Aufgabe setzt Wissen voraus und passt nicht zu jedem. Andere hören darin: Ihr alle sollt eine solche Gemeinschaft sein. Das Gute, zu dem eingeladen wird, ist für ihn der Islam, und wem es wohl ergeht, der hat sein Ziel erreicht.
+    Die Worte „aus euch“ lassen zwei Deutungen zu. Al-Dschalalain versteht sie von einem Teil der Gläubigen, denn die Aufgabe setzt Wissen voraus und passt nicht zu jedem. Andere hören darin: Ihr alle sollt eine solche Gemeinschaft sein. Das Gute, zu dem eingeladen wird, ist dem Kommentar zufolge der Islam, und wem es wohl ergeht, der hat sein Ziel erreicht.
   closingDuaId: guide-and-direct
 - dayOfMonth: 5
   surah: 28
@@ -50,7 +50,7 @@
   surah: 4
   ayah: 69
   explanation: >-
-    Einige Gefährten fragten sich, wie sie den Propheten im Paradies wiedersehen sollten, wo er doch weit über ihnen stehen werde. Der Vers gibt ihnen Antwort. Zusammen zu sein setzt nach al-Dschalalain nicht denselben Rang voraus: Man sieht einander, besucht einander und freut sich an der Gesellschaft. Die Wahrheitsliebenden sind die vorzüglichsten Begleiter der Propheten, benannt nach ihrer großen Aufrichtigkeit.
+    Einige Gefährten fragten den Propheten, wie sie ihn im Paradies wiedersehen sollten, wo er doch weit über ihnen stehen werde. Der Vers gibt ihnen Antwort. Zusammen zu sein setzt nach al-Dschalalain nicht denselben Rang voraus: Man sieht einander, besucht einander und freut sich an der Gesellschaft. Die Wahrheitsliebenden sind die vorzüglichsten Begleiter der Propheten, benannt nach ihrer großen Aufrichtigkeit.
   closingDuaId: ibrahim-wisdom
 - dayOfMonth: 10
   surah: 90
@@ -128,7 +128,7 @@
   surah: 23
   ayah: 17
   explanation: >-
-    Mit den „Lagen“ sind die sieben Himmel gemeint. Ihr arabischer Name erinnert an Straßen, und al-Dschalalain erklärt ihn damit, dass die Engel auf ihnen unterwegs sind. Der zweite Halbsatz gilt den Geschöpfen darunter. Allah verliert sie nicht aus dem Blick: Er hält die Himmel fest, sodass sie nicht auf sie herabstürzen.
+    Mit den „Lagen“ sind die sieben Himmel gemeint. Ihr arabischer Name erinnert an Straßen, und al-Dschalalain erklärt ihn damit, dass die Engel auf ihnen unterwegs sind. Der zweite Halbsatz gilt den Geschöpfen darunter. Allah verliert sie nicht aus dem Blick: Er hält die Himmel fest, damit nichts auf sie herabstürzt.
   closingDuaId: perfect-words
 - dayOfMonth: 23
   surah: 7

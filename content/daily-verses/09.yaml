@@ -14,7 +14,7 @@
   surah: 14
   ayah: 39
   explanation: >-
-    Hier dankt Ibrahim für seine beiden Söhne. Wie hoch das Alter war, gibt al-Dschalalain in Zahlen an: Neunundneunzig Jahre zählte er, als Ismail zur Welt kam, und bis zu Ishaq vergingen noch einmal dreizehn. Wenn er Allah den Erhörer des Gebets nennt, spricht er also von etwas, das er selbst erlebt hat. Gleich darauf trägt er neue Bitten vor.
+    Hier dankt Ibrahim für seine beiden Söhne. Wie hoch das Alter war, gibt al-Dschalalain in Zahlen an: Neunundneunzig Jahre zählte der Vater, als Ismail zur Welt kam, und bis zu Ishaq vergingen noch einmal dreizehn. Wenn er Allah den Erhörer des Gebets nennt, spricht er also von etwas, das er selbst erlebt hat. Gleich darauf trägt er neue Bitten vor.
   closingDuaId: family-joy
 - dayOfMonth: 4
   surah: 3
@@ -32,7 +32,7 @@
   surah: 67
   ayah: 2
   explanation: >-
-    Es heißt „die besten Taten“, nicht die meisten. Auf diesen Unterschied machte der Gelehrte Muhammad ibn Adschlan aufmerksam. Dass der Tod vor dem Leben genannt wird, passt zu Ibn Kathirs Erklärung: Auch das Nichtsein, aus dem Allah die Geschöpfe holte, heißt im Koran Tod. Die Zeit dazwischen ist die Prüfung, und wer in ihr fehlt und umkehrt, findet Vergebung.
+    Es heißt „die besten Taten“, nicht die meisten. Auf diesen Unterschied machte der Gelehrte Muhammad ibn Adschlan aufmerksam. Dass der Tod vor dem Leben genannt wird, passt zu Ibn Kathirs Erklärung: Auch das Nichtsein, aus dem Allah die Geschöpfe holte, heißt im Koran Tod. Das Leben ist die Prüfung, und wer in ihr fehlt und umkehrt, findet Vergebung.
   closingDuaId: accept-from-us
 - dayOfMonth: 7
   surah: 4
@@ -56,7 +56,7 @@
   surah: 20
   ayah: 14
   explanation: >-
-    Musa hatte nachts mit seiner Familie den Weg verloren und ging auf ein Feuer zu, um jemanden danach zu fragen. Dort hört er diese Worte. Allah nennt zuerst Seinen Namen und Seine Einzigkeit, dann folgt der Auftrag. „Zu Meinem Gedenken“ gibt nach al-Dschalalain an, was im Gebet geschehen soll: Der Betende denkt darin an Ihn.
+    Musa hatte nachts mit seiner Frau den Weg verloren und ging auf ein Feuer zu, um jemanden danach zu fragen. Dort hört er diese Worte. Allah nennt zuerst Seinen Namen und Seine Einzigkeit, dann folgt der Auftrag. „Zu Meinem Gedenken“ gibt nach al-Dschalalain an, was im Gebet geschehen soll: Der Betende denkt darin an Ihn.
   closingDuaId: steadfast-in-prayer
 - dayOfMonth: 11
   surah: 10
@@ -122,7 +122,7 @@
   surah: 29
   ayah: 60
   explanation: >-
-    Viele Tiere sind zu schwach, um Vorräte mit sich zu führen, und werden doch satt. Das „euch“ richtete sich nach al-Dschalalain an die Auswanderer aus Mekka, die ohne Wegzehrung und ohne Geld aufbrechen mussten. Für sie sollte dasselbe gelten. Die Namen am Schluss sagen ihnen, dass Allah ihre Worte hört und weiß, was sie im Stillen bewegt.
+    Viele Tiere sind zu schwach, um Vorräte mit sich zu führen, und werden doch satt. Das „euch“ richtete sich nach al-Dschalalain an die Auswanderer aus Mekka. Für sie sollte dasselbe gelten, selbst wenn sie ohne Wegzehrung und ohne Geld aufbrachen. Die Namen am Schluss sagen ihnen, dass Allah ihre Worte hört und weiß, was sie im Stillen bewegt.
   closingDuaId: musa-need
 - dayOfMonth: 22
   surah: 2

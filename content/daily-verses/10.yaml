@@ -2,7 +2,7 @@
   surah: 58
   ayah: 1
   explanation: >-
-    Die Frau hieß Chaula. Ihr Mann hatte sich mit einer Formel von ihr losgesagt, die damals als endgültig galt, und sie fürchtete für sich und ihre kleinen Kinder. Immer wieder trug sie es dem Propheten vor und klagte es Allah. Aischa war im selben Haus und verstand ihre Worte nicht. Später lobte sie Den, dessen Gehör alle Stimmen umfasst.
+    Die Frau hieß Chaula. Ihr Mann hatte sich mit einer Formel von ihr losgesagt, die damals als endgültig galt, und sie fürchtete für sich und ihre kleinen Kinder. Sie besprach ihre Lage mit dem Propheten und klagte sie Allah. Aischa war im selben Haus und verstand ihre Worte nicht. Später lobte sie Den, dessen Gehör alle Stimmen umfasst.
   closingDuaId: ya-hayyu-ya-qayyum
 - dayOfMonth: 2
   surah: 7
@@ -50,7 +50,7 @@
   surah: 33
   ayah: 47
   explanation: >-
-    Die Verse davor zählen auf, wozu der Prophet gesandt ist: als Zeuge, als Freudenbote, als Warner und als eine Leuchte, an der man sich orientiert. Hier erhält er den Inhalt der frohen Botschaft. Was die große Huld ist, sagt al-Dschalalain mit einem einzigen Wort: das Paradies. Ausrichten soll er es denen, die ihm geglaubt haben.
+    Die Verse davor zählen auf, wozu der Prophet gesandt ist: als Zeuge, als Freudenbote, als Warner und als eine Leuchte, an der man sich orientiert. Hier erhält er den Inhalt der frohen Botschaft. Was die große Huld ist, sagt al-Dschalalain mit einem einzigen Wort: das Paradies. Ausrichten soll der Prophet es denen, die ihm geglaubt haben.
   closingDuaId: rabbena-atina
 - dayOfMonth: 10
   surah: 57
@@ -59,16 +59,16 @@
     Wenn die Tage länger werden, geht ein Stück der Nacht in sie über, und wenn sie kürzer werden, geschieht das Umgekehrte. So versteht al-Dschalalain das Eindringen. Von diesem großen, für alle sichtbaren Vorgang springt der Vers zum Verborgensten. Derselbe, der die Tageslängen lenkt, kennt die Geheimnisse eines Menschen und weiß, woran er im Herzen glaubt.
   closingDuaId: purify-my-soul
 - dayOfMonth: 11
-  surah: 59
-  ayah: 23
+  surah: 45
+  ayah: 37
   explanation: >-
-    Einige dieser Namen erschließen sich erst mit einer Erklärung. „Der Friede“ besagt, dass Allah von jedem Makel unversehrt ist. „Der Stolze“ meint, dass Er über allem steht, was Seiner nicht würdig wäre. Wächter ist Er als Zeuge dessen, was Seine Diener tun. Und Sicherheit gewährt Er nach al-Dschalalain Seinen Gesandten, indem Er sie durch Wunder beglaubigt.
+    Mit diesem Satz endet die Sure. „Oberhoheit“ erklärt al-Dschalalain als Größe, und sie gilt oben in den Himmeln nicht anders als unten auf der Erde. Mächtig ist Allah in Seiner Herrschaft, weise in dem, was Er wirkt. Unmittelbar davor wird Er als Herr aller Geschöpfe gelobt, und zwar dafür, dass Er einlöst, was Er angekündigt hat.
   closingDuaId: antas-salam
 - dayOfMonth: 12
   surah: 4
   ayah: 132
   explanation: >-
-    Dreimal kurz hintereinander sagt die Sure, dass Allah alles in Himmeln und Erde gehört. Nach al-Dschalalain ist das Absicht: Die Wiederholung unterstreicht, warum Gottesfurcht angebracht ist, zu der schon die Empfänger der früheren Schriften aufgerufen wurden. „Sachwalter“ versteht er an dieser Stelle als Zeuge. Allah selbst genügt als Bürge dafür, dass alles Sein ist.
+    Dreimal kurz hintereinander sagt die Sure, dass Allah alles in Himmeln und Erde gehört. Nach al-Dschalalain ist das Absicht: Die Wiederholung unterstreicht, warum Gottesfurcht angebracht ist, zu der schon die Empfänger der früheren Schriften aufgerufen wurden. „Sachwalter“ versteht er an dieser Stelle als Zeuge. Dass alles Sein ist, braucht niemand außer Ihm zu bestätigen.
   closingDuaId: hasbunallah
 - dayOfMonth: 13
   surah: 17
@@ -134,7 +134,7 @@
   surah: 31
   ayah: 17
   explanation: >-
-    Ein Vater spricht, der weise Luqman. Seine Ratschläge hängen zusammen: Wer andere zum Rechten anhält und vom Falschen abbringen will, muss damit rechnen, dass es ihm Ärger einträgt. Auf genau diese Folgen bezieht al-Dschalalain die Worte „was dich trifft“. Zur Entschlossenheit gehören solche Dinge, weil man sie sich fest vornehmen muss.
+    Ein Vater spricht, der weise Luqman. Seine Ratschläge hängen zusammen: Wer andere zum Rechten anhält und vom Falschen abbringen will, muss damit rechnen, dass es ihm Ärger einträgt. Auf genau diese Folgen bezieht al-Dschalalain die Worte „was dich trifft“. Zur Entschlossenheit gehören solche Dinge, weil sie geboten sind und man sie sich deshalb fest vornimmt.
   closingDuaId: steadfast-in-prayer
 - dayOfMonth: 24
   surah: 30
@@ -164,7 +164,7 @@
   surah: 17
   ayah: 25
   explanation: >-
-    Der Vers schließt die Worte über den Umgang mit den Eltern ab. Beide Kommentare denken an jemanden, dem gegenüber Vater oder Mutter etwas Voreiliges entfahren ist, ohne dass er sie kränken wollte. Allah kennt die Absicht dahinter. Die sich „stets Bekehrenden“ beschrieb Said ibn al-Musayyab als Menschen, die fehlen und bereuen, wieder fehlen und wieder bereuen.
+    Der Vers schließt die Worte über die Güte zu den Eltern ab. Beide Kommentare denken an jemanden, dem im Umgang mit Vater oder Mutter etwas Voreiliges entfahren ist, ohne dass er sie kränken wollte. Allah kennt die Absicht dahinter. Die sich „stets Bekehrenden“ beschrieb Said ibn al-Musayyab als Menschen, die fehlen und bereuen, wieder fehlen und wieder bereuen.
   closingDuaId: parents-mercy
 - dayOfMonth: 29
   surah: 3
@@ -176,7 +176,7 @@
   surah: 52
   ayah: 21
   explanation: >-
-    Was wird im Paradies aus einer Familie, deren Mitglieder verschieden viel Gutes getan haben? Sie wird vereint, und zwar auf der höheren Stufe. Die gläubigen Kinder rücken zu ihren Eltern auf, denen Allah damit eine Ehre erweist. Das geht nach al-Dschalalain nicht auf deren Kosten: Ihnen wird nichts genommen, um es den Kindern gutzuschreiben.
+    Was wird im Paradies aus einer Familie, in der die Kinder weniger Gutes getan haben als die Eltern? Sie wird dennoch vereint. Die gläubigen Kinder rücken zu ihren Eltern auf, denen Allah damit eine Ehre erweist. Das geht nach al-Dschalalain nicht auf deren Kosten: Ihnen wird nichts genommen, um es den Kindern gutzuschreiben.
   closingDuaId: family-joy
 - dayOfMonth: 31
   surah: 1

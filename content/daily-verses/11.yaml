@@ -32,7 +32,7 @@
   surah: 42
   ayah: 19
   explanation: >-
-    Zu welchen Dienern ist Allah so gütig? Zu allen, sagt al-Dschalalain, zu den frommen und zu den lasterhaften. Er sieht es daran, dass Allah niemanden wegen seiner Sünden dem Hunger überlässt. Aus beiden Gruppen versorgt Er, wen Er will und womit Er will. Stark heißt Er, weil Er ausführen kann, was Er vorhat.
+    Zu welchen Dienern ist Allah so gütig? Zu allen, sagt al-Dschalalain, zu den frommen und zu den lasterhaften. Er sieht es daran, dass Allah sie ihrer Sünden wegen nicht vor Hunger umkommen lässt. Aus beiden Gruppen versorgt Er, wen Er will und womit Er will. Stark heißt Er, weil Er ausführen kann, was Er vorhat.
   closingDuaId: four-requests
 - dayOfMonth: 7
   surah: 20
@@ -56,7 +56,7 @@
   surah: 45
   ayah: 12
   explanation: >-
-    Dass Wasser ein Schiff trägt, führt Ibn Kathir auf einen Auftrag zurück: Allah hat dem Meer befohlen, es zu tragen. Das Trachten nach Seiner Huld sind Handel und Erwerb. Auch für den Dank nennt er einen greifbaren Grund. Auf dem Seeweg gelangen nützliche Dinge aus weit entfernten Gegenden zu den Menschen.
+    Dass Wasser ein Schiff trägt, führt Ibn Kathir auf einen Auftrag zurück: Allah hat dem Meer befohlen, es zu tragen. Das Trachten nach Seiner Huld meint Handel und Erwerb. Auch für den Dank nennt er einen greifbaren Grund. Auf dem Seeweg gelangen nützliche Dinge aus weit entfernten Gegenden zu den Menschen.
   closingDuaId: help-to-remember
 - dayOfMonth: 11
   surah: 41
@@ -80,7 +80,7 @@
   surah: 6
   ayah: 13
   explanation: >-
-    Was ruht in der Nacht und am Tag? Al-Dschalalain nimmt das Verb im Sinn von sich aufhalten, und damit bleibt nichts ausgenommen. Von allem ist Allah der Herr, der Schöpfer und der Eigentümer. Sein Hören gilt jedem Wort, Sein Wissen jeder Tat. Unmittelbar davor heißt es, dass Er Sich selbst zur Barmherzigkeit verpflichtet hat.
+    Was ruht in der Nacht und am Tag? Al-Dschalalain versteht darunter alles, was sich in ihnen befindet, und damit bleibt nichts ausgenommen. Von allem ist Allah der Herr, der Schöpfer und der Eigentümer. Sein Hören gilt jedem Wort, Sein Wissen jeder Tat. Unmittelbar davor heißt es, dass Er Sich selbst zur Barmherzigkeit verpflichtet hat.
   closingDuaId: perfect-words
 - dayOfMonth: 15
   surah: 16
@@ -104,7 +104,7 @@
   surah: 17
   ayah: 110
   explanation: >-
-    Zwei Namen sind nicht zwei Götter. Genau das aber hatten Gegner dem Propheten unterstellt, als sie ihn Allah und den Allerbarmer anrufen hörten. Beide Anreden sind schön, erwidert der Vers, und sie meinen Denselben. Auch der Rat zur Lautstärke stammt aus dieser Zeit: Die Gefährten sollten die Lesung verstehen können, ohne dass sie Außenstehenden Anlass zu Schmähungen gab.
+    Zwei Namen sind nicht zwei Götter. Genau das aber hatten Gegner dem Propheten unterstellt, als sie ihn Allah und den Allerbarmer anrufen hörten. Beide Anreden sind schön, erwidert der Vers, und sie meinen Denselben. Auch der Rat zur Lautstärke hatte einen greifbaren Grund: Die Gefährten sollten die Lesung verstehen können, ohne dass sie Außenstehenden Anlass zu Schmähungen gab.
   closingDuaId: antas-salam
 - dayOfMonth: 19
   surah: 12
@@ -140,13 +140,13 @@
   surah: 27
   ayah: 79
   explanation: >-
-    Der Prophet hat es mit Menschen zu tun, die seine Worte so wenig aufnehmen wie Taube einen Ruf; dieses Bild folgt im nächsten Vers. Vorher aber wird ihm gesagt, worauf er bauen kann. Sich zu verlassen heißt, Allah zu vertrauen, und die offenkundige Wahrheit ist die klare Religion. Al-Dschalalain hört darin die Zusage, dass die Sache gut für ihn ausgeht.
+    Der Prophet hat es mit Menschen zu tun, die seine Worte so wenig aufnehmen wie Taube einen Ruf; dieses Bild folgt im nächsten Vers. Vorher aber wird ihm gesagt, worauf er bauen kann. Er darf Allah vertrauen, und die offenkundige Wahrheit auf seiner Seite ist die klare Religion. Al-Dschalalain hört darin die Zusage, dass die Sache gut für ihn ausgeht.
   closingDuaId: shuaib-success
 - dayOfMonth: 25
   surah: 11
   ayah: 23
   explanation: >-
-    „Sich demütigen“ gibt ein Verb wieder, für das al-Dschalalain zwei Bedeutungen anbietet. Nach der ersten werden diese Menschen bei ihrem Herrn still und finden Zuversicht. Nach der zweiten wenden sie sich Ihm wieder zu. Diese innere Haltung steht als Drittes neben Glauben und guten Werken. Der folgende Vers vergleicht solche Menschen mit jemandem, der sieht und hört.
+    Das Wort „demütigen“ gibt ein Verb wieder, für das al-Dschalalain zwei Bedeutungen anbietet. Nach der ersten werden diese Menschen bei ihrem Herrn still und finden Zuversicht. Nach der zweiten wenden sie sich Ihm wieder zu. Diese innere Haltung steht als Drittes neben Glauben und guten Werken. Der folgende Vers vergleicht solche Menschen mit jemandem, der sieht und hört.
   closingDuaId: ibrahim-trust
 - dayOfMonth: 26
   surah: 3
@@ -158,13 +158,13 @@
   surah: 19
   ayah: 36
   explanation: >-
-    Isa stellt sich mit diesem Satz neben seine Zuhörer: Er hat denselben Herrn wie sie. Al-Dschalalain verweist auf eine zweite Koranstelle, an der Isa beteuert, den Menschen nichts anderes als dies gesagt zu haben. Der Vers folgt auf die Erzählung von seiner Geburt, die durch Allahs Schöpfungswort geschah. Gerade heißt der Weg, der ins Paradies führt.
+    Isa stellt sich mit diesem Satz neben seine Zuhörer: Er hat denselben Herrn wie sie. Al-Dschalalain verweist auf eine zweite Koranstelle, an der Isa beteuert, den Menschen nichts anderes als dies gesagt zu haben. Der Vers folgt auf die Erzählung von seiner Geburt und den Hinweis auf Allahs Schöpfungswort. Gerade heißt der Weg, der ins Paradies führt.
   closingDuaId: allah-is-my-lord
 - dayOfMonth: 28
   surah: 30
   ayah: 20
   explanation: >-
-    Zwischen Staub und Mensch liegt ein weiter Weg, und Ibn Kathir geht ihn nach. Aus Erde wurde Adam geformt. Jedes seiner Kinder kommt klein und kraftlos zur Welt, und später baut es Städte, bereist ferne Länder und fährt über die Meere, es denkt, plant und lernt. In diesem Abstand zwischen Herkunft und Können zeigt sich die Macht des Schöpfers.
+    Zwischen Staub und Mensch liegt ein weiter Weg, und Ibn Kathir geht ihn nach. Aus Erde wurde Adam geformt. Seine Kinder kommen klein und kraftlos zur Welt, und später bauen sie Städte, bereisen ferne Länder und fahren über die Meere, sie denken, planen und lernen. In diesem Abstand zwischen Herkunft und Können zeigt sich die Macht des Schöpfers.
   closingDuaId: help-to-remember
 - dayOfMonth: 29
   surah: 34
@@ -176,5 +176,5 @@
   surah: 16
   ayah: 77
   explanation: >-
-    Mit der Stunde ist das Jüngste Gericht gemeint. Verglichen wird ihr Eintreten mit einem kurzen Blick des Auges, und selbst das ist noch zu lang gegriffen. Al-Dschalalain nennt den Grund: Allah braucht dafür nur zu sagen, dass sie sein soll. Dass Ihm das Verborgene gehört, bedeutet, dass Er alles kennt, was in Himmeln und Erde niemand sieht.
+    Mit der Stunde ist das Jüngste Gericht gemeint. Verglichen wird ihr Eintreten mit einem kurzen Blick des Auges, oder es geht sogar noch schneller. Al-Dschalalain nennt den Grund: Allah braucht dafür nur zu sagen, dass sie sein soll. Dass Ihm das Verborgene gehört, bedeutet, dass Er alles kennt, was in Himmeln und Erde niemand sieht.
   closingDuaId: yusuf-good-end
