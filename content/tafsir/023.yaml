@@ -65,7 +65,7 @@
   ayahTo: 62
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
   textGerman: >-
-    Diese Menschen spenden und tun Gutes und bangen dennoch, ob es angenommen wird. Aischa fragte laut Ibn Kathir, ob damit jemand gemeint sei, der stiehlt oder trinkt und Allah fürchtet. Der Prophet verneinte: Es seien die, die beten, fasten und spenden. Dass niemand überfordert wird, veranschaulicht al-Dschalalain so: Wer nicht stehen kann, betet im Sitzen, und wer nicht fasten kann, isst. Ob das auf jemanden zutrifft, können Gelehrte sagen. Das Buch ist die wohlverwahrte Tafel, auf der die Taten stehen.
+    Diese Menschen spenden und tun Gutes und bangen dennoch, ob es angenommen wird. Aischa fragte laut Ibn Kathir, ob damit jemand gemeint sei, der stiehlt oder trinkt und Allah fürchtet. Der Prophet verneinte: Es seien die, die beten, fasten und spenden. Dass niemand überfordert wird, veranschaulicht al-Dschalalain so: Wer nicht stehen kann, betet im Sitzen, und wer nicht fasten kann, isst. Ob das auf jemanden zutrifft, können Gelehrte sagen. Das Buch ist die wohlbehütete Tafel, auf der die Taten stehen.
   keywords: [Annahme der Taten, nicht gut genug, Spenden, Überforderung, Belastbarkeit, im Sitzen beten, Ehrfurcht]
 
 - ayahFrom: 63
