@@ -33,3 +33,11 @@ export interface Dua extends DuaText {
   repeatCount: number;
   phrases: DuaText[];
 }
+
+/** The categories whose duas are spoken one after another. */
+export const SEQUENTIAL_CATEGORIES: readonly DuaCategory[] = [
+  'morning',
+  'evening',
+  'in-prayer',
+  'after-prayer',
+];

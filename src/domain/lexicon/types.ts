@@ -38,7 +38,3 @@ export interface WordLocation {
   /** Word position in the verse, counted from 1. */
   position: number;
 }
-
-export interface Occurrence extends WordLocation {
-  lemmaIndex: number;
-}

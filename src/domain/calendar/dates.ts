@@ -1,0 +1,12 @@
+import { format } from 'date-fns/format';
+import { de } from 'date-fns/locale/de';
+
+/** Returns the device's local calendar date, such as "2027-01-09". */
+export function formatIsoDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd');
+}
+
+/** Returns a date such as "Samstag, 9. Januar". */
+export function formatWeekdayAndDate(date: Date): string {
+  return format(date, 'EEEE, d. MMMM', { locale: de });
+}

@@ -1,0 +1,30 @@
+import { foldText } from '../text/foldText';
+import type { Dua } from './types';
+
+/** Spacing and doubled letters vary between transliterations, so both are dropped. */
+function foldForMatching(text: string): string {
+  return foldText(text)
+    .replaceAll(' ', '')
+    .replace(/(\D)\1+/g, '$1');
+}
+
+/** Returns a filter for the duas that contain every word of a query, title matches first. */
+export function createDuaFilter(duas: readonly Dua[]): (query: string) => Dua[] {
+  const entries = duas.map(dua => {
+    const heading = [dua.title, dua.occasion];
+    const body = [dua.german, dua.transliteration, dua.arabic, dua.sourceNote];
+    return {
+      dua,
+      headingText: heading.map(foldForMatching).join(' '),
+      fullText: [...heading, ...body].map(foldForMatching).join(' '),
+    };
+  });
+
+  return query => {
+    const words = foldText(query).split(' ').map(foldForMatching);
+    const hasAllWords = (text: string): boolean => words.every(word => text.includes(word));
+    const matches = entries.filter(entry => hasAllWords(entry.fullText));
+    const headingMatches = matches.filter(entry => hasAllWords(entry.headingText));
+    return [...new Set([...headingMatches, ...matches])].map(entry => entry.dua);
+  };
+}
