@@ -1,0 +1,15 @@
+import { randomUUID } from 'expo-crypto';
+
+import { nativeBackupFileService } from './backupFiles/nativeBackupFileService';
+import { nativeClockService } from './clock/nativeClockService';
+import type { Services } from './Services';
+import { nativeSharingService } from './sharing/nativeSharingService';
+import { nativeStorageService } from './storage/nativeStorageService';
+
+export const nativeServices: Services = {
+  backupFiles: nativeBackupFileService,
+  clock: nativeClockService,
+  createUuid: randomUUID,
+  sharing: nativeSharingService,
+  storage: nativeStorageService,
+};
