@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Text } from './Text';
+
+export function SectionLabel({ children }: { children: string }): ReactElement {
+  return (
+    <Text role="heading" variant="label" color="textTertiary" style={styles.label}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ label: { marginTop: spacing.sm } });

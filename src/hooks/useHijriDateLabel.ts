@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { convertToHijriDate } from '@/domain/calendar/hijriDate';
+
+/** Returns a label such as "1. Schaban 1448", or null for a date outside the calendar's tables. */
+export function useHijriDateLabel(isoDate: string): string | null {
+  const { t } = useTranslation();
+  const hijriDate = convertToHijriDate(isoDate, 0);
+  if (!hijriDate) return null;
+  const monthNames = t('common.hijriMonths', { returnObjects: true });
+  return `${hijriDate.day}. ${monthNames[hijriDate.month - 1]} ${hijriDate.year}`;
+}

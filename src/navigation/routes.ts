@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Today: undefined;
+  Quran: undefined;
+  Duas: undefined;
+  Tools: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Reader: { surah: number; ayah?: number };
+  Root: { letters: string };
+  DuaDetail: { duaId: string };
+  Collection: undefined;
+  CollectionList: { listId: string };
+  Settings: undefined;
+  Backup: undefined;
+  Disclaimer: undefined;
+  Privacy: undefined;
+  NotFound: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
