@@ -1,0 +1,42 @@
+import { parseISO } from 'date-fns/parseISO';
+import Library from 'lucide-react-native/icons/library';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { NightHeader } from '@/components/art/NightHeader';
+import { HeaderBar } from '@/components/HeaderBar';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { formatWeekdayAndDate } from '@/domain/calendar/dates';
+import { useHijriDateLabel } from '@/hooks/useHijriDateLabel';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+import { useStyles } from './TodayScreen.styles';
+
+export function TodayHeader({ date }: { date: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const hijriDateLabel = useHijriDateLabel(date);
+  return (
+    <NightHeader style={styles.header}>
+      <HeaderBar>
+        <View style={styles.grow}>
+          <Text role="heading" variant="title2" color="onNight">
+            {formatWeekdayAndDate(parseISO(date))}
+          </Text>
+          <Text variant="caption" color="onNightMuted">
+            {hijriDateLabel}
+          </Text>
+        </View>
+        <IconButton
+          icon={Library}
+          label={t('collection.title')}
+          variant="night"
+          onPress={() => navigation.navigate('Collection')}
+        />
+      </HeaderBar>
+    </NightHeader>
+  );
+}

@@ -1,0 +1,25 @@
+import { createThemedStyles, radii, spacing } from '@/theme';
+
+const VERSE_CARD_OVERLAP = 52;
+
+export const useStyles = createThemedStyles(colors => ({
+  header: { paddingBottom: VERSE_CARD_OVERLAP + spacing.lg },
+  grow: { flex: 1 },
+  verseCard: { marginTop: -VERSE_CARD_OVERLAP, gap: spacing.xs, paddingVertical: spacing.sm },
+  verseCardHeader: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  centered: { alignItems: 'center' },
+  textCard: { gap: spacing.sm },
+  duaIcon: {
+    alignSelf: 'center',
+    padding: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.nightRaised,
+  },
+  completion: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.brandSurface,
+  },
+}));
