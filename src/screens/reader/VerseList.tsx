@@ -1,0 +1,84 @@
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { listVerses } from '@/content/quran';
+import type { Surah, Verse } from '@/domain/quran/types';
+import { useAppStore } from '@/store/StoresContext';
+
+import type { ReaderSheet, SelectedWord } from './sheets/readerSheet';
+import { SurahBanner } from './SurahBanner';
+import { SurahFooter } from './SurahFooter';
+import { VerseRow } from './VerseRow';
+
+/** A verse counts as being read when it is wholly visible or fills a fifth of the list. */
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 20 };
+/** The share of the screen's height that stays visible above the word sheet. */
+const UNCOVERED_HEIGHT_RATIO = 0.38;
+
+interface VerseListProps {
+  surah: Surah;
+  targetAyah: number;
+  selectedWord: SelectedWord | null;
+  onOpenSheet: (sheet: ReaderSheet) => void;
+}
+
+export function VerseList({
+  surah,
+  targetAyah,
+  selectedWord,
+  onOpenSheet,
+}: VerseListProps): ReactElement {
+  const listRef = useRef<FlashListRef<Verse>>(null);
+  const setPosition = useAppStore('reading', state => state.setPosition);
+  const uncoveredHeight = useSafeAreaFrame().height * UNCOVERED_HEIGHT_RATIO;
+  const startsAtBanner = targetAyah === 1;
+
+  useEffect(() => {
+    setPosition({ surah: surah.number, ayah: targetAyah });
+  }, [setPosition, surah.number, targetAyah]);
+
+  function savePosition({ viewableItems }: { viewableItems: ViewToken<Verse>[] }): void {
+    // One of a surah's last verses cannot scroll to the top, and is still the one being read.
+    const token = viewableItems.find(({ item }) => item.ayah === targetAyah) ?? viewableItems[0];
+    if (token) setPosition(token.item);
+  }
+
+  const selectWord = useCallback(
+    (word: SelectedWord, pageY: number) => {
+      onOpenSheet({ type: 'word', ...word });
+      const list = listRef.current;
+      if (!list || pageY <= uncoveredHeight) return;
+      const offset = list.getAbsoluteLastScrollOffset() + pageY - uncoveredHeight;
+      list.scrollToOffset({ offset, animated: true });
+    },
+    [onOpenSheet, uncoveredHeight],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={listVerses(surah.number)}
+      keyExtractor={verse => String(verse.ayah)}
+      initialScrollIndex={startsAtBanner ? undefined : targetAyah - 1}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={savePosition}
+      renderItem={({ item: verse }) => (
+        <VerseRow
+          verse={verse}
+          isTarget={!startsAtBanner && verse.ayah === targetAyah}
+          selectedPosition={selectedWord?.verse === verse ? selectedWord.position : null}
+          onOpenSheet={onOpenSheet}
+          onSelectWord={selectWord}
+        />
+      )}
+      ListHeaderComponent={
+        <SurahBanner
+          surah={surah}
+          onOpenIntroduction={() => onOpenSheet({ type: 'introduction' })}
+        />
+      }
+      ListFooterComponent={<SurahFooter surah={surah} />}
+    />
+  );
+}
