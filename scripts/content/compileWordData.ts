@@ -1,6 +1,6 @@
 import { getElementAt } from '@/domain/getElementAt';
-import { encodeWordLocation } from '@/domain/lexicon/wordLocation';
 import type { Lemma, Root } from '@/domain/lexicon/types';
+import { encodeWordLocation } from '@/domain/lexicon/wordLocation';
 
 import { compileLexicon } from './lexicon/compileLexicon';
 import { groupBySurah } from './quran/compileQuran';

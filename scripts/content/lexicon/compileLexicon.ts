@@ -3,7 +3,7 @@ import type { Lemma, Root } from '@/domain/lexicon/types';
 import type { VerseWords } from '../sources/quranWords';
 import { assertFullCoverage } from './assertFullCoverage';
 import { buildLexiconIndex } from './buildLexiconIndex';
-import { readLexiconSource, type LexiconSource } from './readLexiconSource';
+import { type LexiconSource, readLexiconSource } from './readLexiconSource';
 import { resolveWords } from './resolveWords';
 
 export interface CompiledLexicon {

@@ -1,8 +1,8 @@
 import {
+  type Paradigm,
   PARADIGMS,
   PERSON_MARKER,
   SENTENCE_PREFIXES,
-  type Paradigm,
   type StemClass,
 } from './affixes';
 

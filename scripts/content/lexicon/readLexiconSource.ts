@@ -3,10 +3,10 @@ import type { z } from 'zod';
 import { formatRecordLocation } from '../assertions';
 import { listContentFiles, readContentList } from '../readContentFile';
 import {
-  overrideRecordSchema,
-  rootRecordSchema,
   type OverrideRecord,
+  overrideRecordSchema,
   type RootRecord,
+  rootRecordSchema,
 } from './lexiconSchemas';
 
 /** `location` names the file and the record for error messages. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { TRANSLATIONS, type Translation } from '@/domain/quran/types';
+import { type Translation, TRANSLATIONS } from '@/domain/quran/types';
 
 import { formatRecordLocation } from '../assertions';
 import { ContentError, readContentList } from '../readContentFile';

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { ScrollContent } from '@/components/ScrollContent';
+
+import { AboutSection } from './AboutSection';
+import { DataSection } from './DataSection';
+import { ReadingSection } from './ReadingSection';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('settings.title')} />
+      <ScrollContent>
+        <ReadingSection />
+        <DataSection />
+        <AboutSection />
+      </ScrollContent>
+    </Screen>
+  );
+}
