@@ -52,9 +52,20 @@ def test_tolerates_a_misspelling():
     assert find_ayahs("Pilgerfahrd", verses=build_verses("Pilgerfahrt")) == [1]
 
 
-@pytest.mark.parametrize("query", ["asdfgh", "xqzwassxqz", "und der die", "?!", "  ", "42", "🙂🙂"])
+@pytest.mark.parametrize(
+    "query", ["asdfgh", "xqzwassxqz", "xqz qzx Mond", "und der die", "?!", "  ", "42", "🙂🙂"]
+)
 def test_query_without_meaning_has_no_results(query):
     assert find_ayahs(query) == []
+
+
+@pytest.mark.parametrize("noun", ["Weg", "Würde"])
+def test_finds_a_noun_that_is_spelled_like_a_stop_word(noun):
+    assert find_ayahs(noun, verses=build_verses(noun)) == [1]
+
+
+def test_corpus_without_text_has_no_results():
+    assert find_ayahs("Sonne", verses=build_verses("")) == []
 
 
 def test_keyword_outranks_a_mention_in_a_note():

@@ -6,64 +6,47 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from bm25s.stopwords import STOPWORDS_GERMAN
-from Stemmer import Stemmer
 
 NGRAM_LENGTH = 4
-STOP_WORDS = frozenset(word.casefold() for word in STOPWORDS_GERMAN)
 WORD_PATTERN = re.compile(r"[a-z]{2,}")
 # Combining diacritics, and the apostrophes in transliterated names.
 IGNORED_CHARACTER_PATTERN = re.compile(r"[\u0300-\u036f'`‘’ʿʾ]")
+UMLAUT_DIGRAPH_PATTERN = re.compile(r"([aou])e")
 
 
-@dataclass(frozen=True)
-class ContentWord:
-    """A word that is not a stop word."""
+def split_words(text: str) -> list[str]:
+    """Return normalized words: Gläubige, Glaeubige and Glaubige all become glaubige."""
+    decomposed_text = unicodedata.normalize("NFKD", text).casefold()
+    unmarked_text = IGNORED_CHARACTER_PATTERN.sub("", decomposed_text)
+    return WORD_PATTERN.findall(UMLAUT_DIGRAPH_PATTERN.sub(r"\1", unmarked_text))
 
-    stem: str
-    # Character n-grams match parts of compounds, misspellings, and the forms to which the
-    # stemmer assigns different stems, such as Paradies and Paradiese.
-    ngrams: list[str]
+
+# Two entries of the stop word list are also nouns that people search for.
+STOP_WORDS = set(split_words(" ".join(STOPWORDS_GERMAN))) - set(split_words("Weg Würde"))
+
+
+def split_ngrams(word: str) -> list[str]:
+    """Return the character n-grams of `word`, with underscores as its boundaries."""
+    padded_word = f"_{word}_"
+    ngram_count = len(padded_word) - NGRAM_LENGTH + 1
+    return [padded_word[start : start + NGRAM_LENGTH] for start in range(ngram_count)]
 
 
 @dataclass(frozen=True)
 class AnalyzedText:
-    """Three kinds of terms. They cannot collide: a pair has a space and an n-gram a leading #."""
-
-    stems: list[str]
-    # Adjacent stems match the wording of a half-remembered verse.
-    stem_pairs: list[str]
-    content_words: list[ContentWord]
-
-    @property
-    def ngrams(self) -> list[str]:
-        return [ngram for word in self.content_words for ngram in word.ngrams]
-
-    @property
-    def terms(self) -> list[str]:
-        return self.stems + self.stem_pairs + self.ngrams
+    # The words that are not stop words.
+    content_words: list[str]
+    # N-grams of the content words match inflections, parts of compounds and misspellings.
+    ngrams: list[str]
+    # Adjacent words, stop words included, match the wording of a half-remembered verse.
+    word_pairs: list[str]
 
 
 def analyze_text(text: str) -> AnalyzedText:
-    words = _split_words(text)
-    # A Stemmer is not thread-safe, and an index is built while another one answers queries.
-    stems: list[str] = Stemmer("german", maxCacheSize=0).stemWords(words)
+    words = split_words(text)
+    content_words = [word for word in words if word not in STOP_WORDS]
     return AnalyzedText(
-        stems=stems,
-        stem_pairs=[f"{first} {second}" for first, second in pairwise(stems)],
-        content_words=[
-            ContentWord(stem, _split_ngrams(word))
-            for word, stem in zip(words, stems, strict=True)
-            if word not in STOP_WORDS
-        ],
+        content_words=content_words,
+        ngrams=[ngram for word in content_words for ngram in split_ngrams(word)],
+        word_pairs=[f"{first} {second}" for first, second in pairwise(words)],
     )
-
-
-def _split_words(text: str) -> list[str]:
-    decomposed_text = unicodedata.normalize("NFKD", text).casefold()
-    return WORD_PATTERN.findall(IGNORED_CHARACTER_PATTERN.sub("", decomposed_text))
-
-
-def _split_ngrams(word: str) -> list[str]:
-    padded_word = f"_{word}_"
-    ngram_count = len(padded_word) - NGRAM_LENGTH + 1
-    return [f"#{padded_word[start : start + NGRAM_LENGTH]}" for start in range(ngram_count)]

@@ -8,7 +8,7 @@ from numpy.typing import NDArray
 
 from versweise_server.schemas import VerseReference
 from versweise_server.search import weights
-from versweise_server.search.analysis import ContentWord, analyze_text
+from versweise_server.search.analysis import AnalyzedText, analyze_text, split_ngrams
 from versweise_server.search.passages import Passage, SearchField
 from versweise_server.search.scorer import VerseScorer
 
@@ -27,17 +27,22 @@ class SearchIndex:
         }
 
     def find_verses(self, query: str, limit: int) -> list[VerseReference]:
-        """Return up to `limit` verses, best first; none if no word of `query` is recognized."""
+        """Return up to `limit` verses, best first; none if `query` has no meaning."""
         analyzed_query = analyze_text(query)
-        if not any(self._is_recognized(word) for word in analyzed_query.content_words):
+        if not self._has_meaning(analyzed_query):
             return []
         best_scores = _select_best_scores(self._scorer.score_verses(analyzed_query), limit)
         return [self._references[index] for index in self._diversify_ranking(best_scores)]
 
-    def _is_recognized(self, word: ContentWord) -> bool:
-        known_terms = self._scorer.term_indexes
-        known_ngram_ratio = fmean(ngram in known_terms for ngram in word.ngrams)
-        return word.stem in known_terms or known_ngram_ratio >= weights.MIN_KNOWN_NGRAM_RATIO
+    def _has_meaning(self, query: AnalyzedText) -> bool:
+        if not query.content_words:
+            return False
+        recognized_ratio = fmean(self._is_recognized(word) for word in query.content_words)
+        return recognized_ratio >= weights.MIN_RECOGNIZED_WORD_RATIO
+
+    def _is_recognized(self, word: str) -> bool:
+        known_ratio = fmean(ngram in self._scorer.term_indexes for ngram in split_ngrams(word))
+        return known_ratio >= weights.MIN_KNOWN_NGRAM_RATIO
 
     def _diversify_ranking(self, best_scores: dict[int, float]) -> list[int]:
         """Order the verse indexes so that the verses of one note do not fill the first ranks."""

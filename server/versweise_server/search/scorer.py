@@ -29,11 +29,8 @@ class VerseScorer:
 
     def score_verses(self, query: AnalyzedText) -> NDArray[np.float64]:
         """Return one score per verse, by verse index."""
-        term_weights = (
-            dict.fromkeys(query.ngrams, weights.NGRAM_WEIGHT)
-            | dict.fromkeys(query.stems, weights.STEM_WEIGHT)
-            | dict.fromkeys(query.stem_pairs, weights.STEM_PAIR_WEIGHT)
-        )
+        term_weights = dict.fromkeys(query.ngrams, weights.NGRAM_WEIGHT)
+        term_weights |= dict.fromkeys(query.word_pairs, weights.WORD_PAIR_WEIGHT)
         known_terms = [term for term in term_weights if term in self.term_indexes]
         columns = [self.term_indexes[term] for term in known_terms]
         query_vector = self._idf[columns] * [term_weights[term] for term in known_terms]
@@ -45,7 +42,8 @@ def _count_terms(passages: list[Passage]) -> tuple[dict[str, int], csr_array]:
     term_indexes: dict[str, int] = {}
     rows, columns = array("i"), array("i")
     for passage_index, passage in enumerate(passages):
-        for term in analyze_text(passage.text).terms:
+        text = analyze_text(passage.text)
+        for term in text.ngrams + text.word_pairs:
             rows.append(passage_index)
             columns.append(term_indexes.setdefault(term, len(term_indexes)))
     shape = (len(passages), len(term_indexes))

@@ -17,8 +17,7 @@ RANGE_EXPONENT = 0.5
 
 # The weight of each kind of query term.
 NGRAM_WEIGHT = 1.0
-STEM_WEIGHT = 0.5
-STEM_PAIR_WEIGHT = 0.7
+WORD_PAIR_WEIGHT = 0.7
 
 # BM25's term frequency saturation and length normalization.
 BM25_K1 = 3.0
@@ -30,5 +29,8 @@ SAME_NOTE_FACTOR = 0.8
 # Verses that score below this share of the best score are not returned.
 MIN_SCORE_RATIO = 0.3
 
-# A query word is recognized if the corpus contains its stem or this share of its n-grams.
+# A query word is recognized if the corpus contains this share of its n-grams.
 MIN_KNOWN_NGRAM_RATIO = 0.65
+
+# A query has no results unless this share of its words, without stop words, is recognized.
+MIN_RECOGNIZED_WORD_RATIO = 0.5
