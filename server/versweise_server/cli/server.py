@@ -8,7 +8,6 @@ import typer
 import uvicorn
 
 from versweise_server.api.log_config import LOG_CONFIG
-from versweise_server.app import create_app
 from versweise_server.cli.errors import load_settings, report_errors
 from versweise_server.database.setup import create_database_if_missing, migrate_database
 from versweise_server.paths import OPENAPI_FILE
@@ -56,6 +55,9 @@ def serve_api(
 @commands.command("export-openapi")
 def export_openapi(output_file: Annotated[Path, typer.Argument()] = OPENAPI_FILE) -> None:
     """Write the OpenAPI document from which the app's API types are generated."""
+    # A module-level import would load FastAPI and SciPy for every other command too.
+    from versweise_server.app import create_app
+
     document = create_app(load_settings()).openapi()
     output_file.write_text(json.dumps(document, indent=2, sort_keys=True) + "\n")
     typer.echo(f"Wrote {output_file}.")
