@@ -56,7 +56,7 @@
   surah: 20
   ayah: 114
   explanation: >-
-    Der Prophet soll Dschibril erst ausreden lassen, bevor er das Offenbarte nachspricht. Darum geht es bei der Mahnung, sich nicht zu übereilen. An die Stelle der Eile tritt eine Bitte. Das Wissen, das sie erhofft, kommt nach al-Dschalalain aus dem Koran: Sooft ein weiterer Teil herabgesandt wurde, wusste der Prophet mehr als zuvor.
+    Der Prophet soll Dschibril erst ausreden lassen, bevor er das Offenbarte nachspricht. Darum geht es bei der Mahnung, sich nicht zu übereilen. Darauf folgt eine Bitte. Das Wissen, das sie erhofft, kommt nach al-Dschalalain aus dem Koran: Sooft ein weiterer Teil herabgesandt wurde, wusste der Prophet mehr als zuvor.
   closingDuaId: increase-knowledge
 - dayOfMonth: 11
   surah: 2
@@ -110,7 +110,7 @@
   surah: 4
   ayah: 28
   explanation: >-
-    Leicht machen will Allah die Bestimmungen der Religion. Der Satz folgt auf einen Abschnitt über die Ehe und nennt die Absicht dahinter. Die Schwäche sieht al-Dschalalain darin, dass der Mensch der sinnlichen Anziehung und seinen Begierden nur mit Mühe widersteht. So ist er erschaffen, und die Erleichterung trägt dem Rechnung.
+    Leicht machen will Allah die Bestimmungen der Religion. Der Satz folgt auf einen Abschnitt über die Ehe. Die Schwäche sieht al-Dschalalain darin, dass der Mensch der sinnlichen Anziehung und seinen Begierden nur mit Mühe widersteht. Kurz zuvor heißt es, dass Allah den Menschen Klarheit geben und sie zum Gehorsam zurückführen will.
   closingDuaId: cave-mercy
 - dayOfMonth: 20
   surah: 93
@@ -134,7 +134,7 @@
   surah: 50
   ayah: 16
   explanation: >-
-    Das Einflüstern der Seele ist das stumme Selbstgespräch eines Menschen. Allah kennt es, rechnet es aber nach einem Hadith der Gemeinschaft des Propheten nicht an, solange weder Wort noch Tat daraus wird. Die Ader verläuft an beiden Seiten des Halses. Noch näher ist Er nach al-Dschalalain durch Sein Wissen. Ibn Kathir achtet dagegen auf das „Wir“ und denkt an Allahs Engel.
+    Das Einflüstern der Seele ist das stumme Selbstgespräch eines Menschen. Allah kennt es. Einem Hadith zufolge rechnet Er es der Gemeinschaft des Propheten aber nicht an, solange weder Wort noch Tat daraus wird. Die Ader verläuft an beiden Seiten des Halses. Noch näher ist Er nach al-Dschalalain durch Sein Wissen. Ibn Kathir achtet dagegen auf das „Wir“ und denkt an Allahs Engel.
   closingDuaId: all-my-sins
 - dayOfMonth: 24
   surah: 9

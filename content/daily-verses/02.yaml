@@ -104,7 +104,7 @@
   surah: 24
   ayah: 52
   explanation: >-
-    Fürchten und Sichhüten sind hier zweierlei. Das Erste ist die Scheu vor Allah, das Zweite zeigt sich nach al-Dschalalain darin, dass man Ihm folgt. Der Erfolg besteht im Paradies. Den Hintergrund bilden Leute, die das Urteil des Propheten nur suchten, wenn es zu ihren Gunsten ausfiel. Ihnen stellt der Vers einen Gehorsam ohne solchen Vorbehalt gegenüber.
+    Fürchten und Sichhüten sind hier zweierlei. Das Erste ist die Scheu vor Allah, das Zweite zeigt sich nach al-Dschalalain darin, dass man Ihm folgt. Der Erfolg besteht im Paradies. Den Hintergrund bilden Leute, die das Urteil des Propheten nur suchten, wenn es zu ihren Gunsten ausfiel. Die Gläubigen dagegen sagen, wie es im Vers davor heißt: Wir hören und gehorchen.
   closingDuaId: direct-our-hearts
 - dayOfMonth: 19
   surah: 33

@@ -80,19 +80,19 @@
   surah: 22
   ayah: 70
   explanation: >-
-    Die Frage will nichts erfahren, sie bestätigt etwas Bekanntes. Gerichtet ist sie an den Propheten, der sich auf einen Streit mit seinen Gegnern nicht einlassen und das Urteil Allah überlassen soll. Mit dem Buch ist die wohlverwahrte Tafel gemeint. Leicht ist für Allah nach al-Dschalalain das Wissen um all dies, was Himmel und Erde enthalten.
+    Die Frage will nichts erfahren, sie bestätigt etwas Bekanntes. Gerichtet ist sie an den Propheten, der sich auf einen Streit mit seinen Gegnern nicht einlassen und das Urteil Allah überlassen soll. Mit dem Buch ist die wohlbehütete Tafel gemeint. Leicht ist für Allah nach al-Dschalalain das Wissen um all dies, was Himmel und Erde enthalten.
   closingDuaId: entrust-affairs
 - dayOfMonth: 15
   surah: 6
   ayah: 38
   explanation: >-
-    Worin gleichen Tiere den Menschen? Auch für ihre Entstehung, ihr Futter und ihr Ergehen ist gesorgt, antwortet al-Dschalalain. Keines wurde übersehen, als alles auf der wohlverwahrten Tafel niedergeschrieben wurde; sie ist hier mit dem Buch gemeint. Selbst bei der Versammlung am Ende sind die Tiere dabei, und dem ohne Hörner widerfährt Gerechtigkeit gegenüber dem gehörnten.
+    Worin gleichen Tiere den Menschen? Auch für ihre Entstehung, ihr Futter und ihr Ergehen ist gesorgt, antwortet al-Dschalalain. Keines wurde übersehen, als alles auf der wohlbehüteten Tafel niedergeschrieben wurde; sie ist hier mit dem Buch gemeint. Selbst bei der Versammlung am Ende sind die Tiere dabei, und dem ohne Hörner widerfährt Gerechtigkeit gegenüber dem gehörnten.
   closingDuaId: creation-with-purpose
 - dayOfMonth: 16
   surah: 15
   ayah: 21
   explanation: >-
-    Der Vers stellt Fülle und Maß nebeneinander. Von allem gibt es bei Allah Vorräte, und Er hat die Schlüssel dazu. Was davon bei den Geschöpfen ankommt, ist dennoch abgemessen. Wonach sich die Menge richtet, sagt al-Dschalalain in wenigen Worten: nach dem, was ihnen zuträglich ist. Als Beispiel folgt im nächsten Vers der Regen.
+    Der Vers stellt Fülle und Maß nebeneinander. Von allem gibt es bei Allah Vorräte, und Er hat die Schlüssel dazu. Was davon bei den Geschöpfen ankommt, ist dennoch abgemessen. Wonach sich die Menge richtet, sagt al-Dschalalain in wenigen Worten: nach dem, was ihnen zuträglich ist. Der nächste Vers handelt von Wind und Regen.
   closingDuaId: musa-need
 - dayOfMonth: 17
   surah: 16
@@ -122,7 +122,7 @@
   surah: 17
   ayah: 44
   explanation: >-
-    Al-Dschalalain nimmt diesen Lobpreis wörtlich. Jedes Geschöpf sagt demnach: Gepriesen sei Allah, und Ihm gebührt das Lob. Dass Menschen davon nichts mitbekommen, liegt an der Sprache, die nicht die ihre ist. Preisen bedeutet dabei, Ihn von allem Unpassenden freizusprechen. Der Vers steht damit gegen die Rede der Mekkaner, die Ihm Töchter und Nebengötter zuschrieben.
+    Al-Dschalalain nimmt diesen Lobpreis wörtlich. Jedes Geschöpf sagt demnach: Gepriesen sei Allah, und Ihm gebührt das Lob. Dass Menschen davon nichts mitbekommen, liegt an der Sprache, die nicht die ihre ist. Preisen bedeutet dabei, Ihn von allem Unpassenden freizusprechen. Die Verse davor weisen die Rede der Mekkaner zurück, die Ihm Töchter und Nebengötter zuschrieben.
   closingDuaId: help-to-remember
 - dayOfMonth: 22
   surah: 7

@@ -20,7 +20,7 @@
   surah: 67
   ayah: 15
   explanation: >-
-    Fügsam heißt die Erde, weil sie es dem Menschen leicht macht, auf ihr voranzukommen. Wo die Übersetzung vom Rücken spricht, denkt al-Dschalalain an ihre verschiedenen Seiten und Gegenden. Überall findet sich Nahrung, die Allah eigens für die Menschen erschaffen hat. Der letzte Satz nennt das Ziel all dieser Wege: Aus den Gräbern geht es zu Ihm.
+    Fügsam heißt die Erde, weil sie es dem Menschen leicht macht, auf ihr voranzukommen. Wo die Übersetzung vom Rücken spricht, denkt al-Dschalalain an ihre verschiedenen Seiten und Gegenden. Überall findet sich Nahrung, die Allah eigens für die Menschen erschaffen hat. Der letzte Satz blickt auf die Auferstehung: Aus den Gräbern geht es zu Ihm.
   closingDuaId: four-requests
 - dayOfMonth: 5
   surah: 10
@@ -68,7 +68,7 @@
   surah: 40
   ayah: 39
   explanation: >-
-    So redet ein gläubiger Mann aus der Umgebung Pharaos zu seinen Landsleuten. Während der Herrscher sie mit einem himmelhohen Bau beeindrucken will, bietet er an, ihnen den richtigen Weg zu zeigen. Das alte Wort „Nießbrauch“ meint etwas, das man eine Weile genießt und das dann vorbei ist. Dem stellt er das Jenseits als den Ort gegenüber, an dem man bleibt.
+    So redet ein gläubiger Mann aus der Umgebung Pharaos zu seinen Landsleuten. Eben hat der Herrscher einen himmelhohen Bau verlangt; nun bietet der Mann ihnen an, sie auf den richtigen Weg zu führen. Das alte Wort „Nießbrauch“ meint etwas, das man eine Weile genießt und das dann vorbei ist. Dem stellt er das Jenseits als den Ort gegenüber, an dem man bleibt.
   closingDuaId: rabbena-atina
 - dayOfMonth: 13
   surah: 17

@@ -8,7 +8,7 @@
   surah: 12
   ayah: 3
   explanation: >-
-    Mit dieser Ankündigung beginnt die Geschichte Yusufs. Angeredet ist der Prophet Muhammad. Wenn er zu den „Unachtsamen“ gezählt wird, besagt das, dass ihm diese Ereignisse bis dahin unbekannt waren. Er erfährt sie erst durch die Offenbarung. Diese kam, wie der Vers davor festhält, auf Arabisch, damit seine Zuhörer in Mekka sie verstehen konnten.
+    Mit dieser Ankündigung beginnt die Geschichte Yusufs. Angeredet ist der Prophet Muhammad. Erzählt wird sie ihm, indem Allah ihm den Koran offenbart; für die Zeit davor zählt der Vers ihn zu den „Unachtsamen“. Die Offenbarung kam, wie der Vers davor festhält, auf Arabisch, damit seine Zuhörer in Mekka sie verstehen konnten.
   closingDuaId: increase-knowledge
 - dayOfMonth: 3
   surah: 42
@@ -32,7 +32,7 @@
   surah: 43
   ayah: 85
   explanation: >-
-    „Segensreich“ gibt al-Dschalalain mit einem Wort für Größe und Erhabenheit wieder. Drei Gründe dafür reiht der Vers auf. Allah herrscht über den ganzen Raum, von den Himmeln bis zur Erde. Er kennt den Zeitpunkt, an dem die Stunde des Gerichts anbricht. Und bei Ihm kommen die Menschen am Ende an. Selbst Fürsprache, fährt die Sure fort, liegt nicht bei den Götzen.
+    „Segensreich“ gibt al-Dschalalain mit einem Wort für Größe und Erhabenheit wieder. Dann reiht der Vers drei Aussagen aneinander. Allah herrscht über den ganzen Raum, von den Himmeln bis zur Erde. Er kennt den Zeitpunkt, an dem die Stunde des Gerichts anbricht. Und bei Ihm kommen die Menschen am Ende an. Selbst Fürsprache, fährt die Sure fort, liegt nicht bei den Götzen.
   closingDuaId: antas-salam
 - dayOfMonth: 7
   surah: 4
@@ -92,7 +92,7 @@
   surah: 28
   ayah: 70
   explanation: >-
-    Das Lob Allahs hört mit diesem Leben nicht auf. Die jenseitige Welt, in der es weitergeht, ist für al-Dschalalain das Paradies. Beim „Urteil“ denkt er an Allahs Beschluss, der in allen Dingen wirksam wird. Das knüpft an die Verse davor an, nach denen Er allein erschafft und auswählt. Zurückgebracht werden die Menschen, wenn Er sie auferweckt.
+    Das Lob Allahs hört mit diesem Leben nicht auf. Die jenseitige Welt, in der es weitergeht, ist für al-Dschalalain das Paradies. Beim „Urteil“ denkt er an Allahs Beschluss, der in allen Dingen wirksam wird. Kurz zuvor heißt es, dass Er erschafft und auswählt, was Er will. Zurückgebracht werden die Menschen, wenn Er sie auferweckt.
   closingDuaId: thanks-for-guidance
 - dayOfMonth: 17
   surah: 84
@@ -104,7 +104,7 @@
   surah: 45
   ayah: 20
   explanation: >-
-    „Dies“ ist der Koran. Einsicht bringt er nach al-Dschalalain wie Markierungen am Wegrand, an denen man abliest, was gilt und wo die Grenzen verlaufen. Das Bild passt zum Zusammenhang, denn kurz zuvor heißt es, der Prophet sei auf einen eigenen Weg in der Religion gestellt worden. Überzeugt sind jene, für die die Auferstehung feststeht.
+    „Dies“ ist der Koran. Einsicht bringt er nach al-Dschalalain wie Markierungen am Wegrand, an denen man abliest, was gilt und wo die Grenzen verlaufen. Kurz zuvor heißt es, der Prophet sei auf einen eigenen Weg in der Religion gestellt worden. Überzeugt sind jene, für die die Auferstehung feststeht.
   closingDuaId: closer-to-right
 - dayOfMonth: 19
   surah: 46
@@ -152,13 +152,13 @@
   surah: 16
   ayah: 96
   explanation: >-
-    Der Zusammenhang ist das gegebene Wort. Eben wurde davor gewarnt, eine Zusage für einen Vorteil zu brechen, und hier steht die Begründung: Was man dabei gewinnt, gehört zu dieser Welt und ist irgendwann aufgebraucht. Standhaft nennt al-Dschalalain darum an dieser Stelle Menschen, die zu ihren Verpflichtungen stehen. Was sie dafür bei Allah erwartet, hat Dauer.
+    Der Zusammenhang ist das gegebene Wort. Eben wurde davor gewarnt, eine Zusage für einen Vorteil zu brechen. Was bei den Menschen ist, gehört zu dieser Welt und ist irgendwann aufgebraucht. Standhaft nennt al-Dschalalain an dieser Stelle Menschen, die zu ihren Verpflichtungen stehen. Was sie dafür bei Allah erwartet, hat Dauer.
   closingDuaId: pour-out-patience
 - dayOfMonth: 27
   surah: 35
   ayah: 15
   explanation: >-
-    Bedürftig sind hier alle, und al-Dschalalain setzt hinzu: in jedem Zustand. Es gibt also keine Lebenslage, in der ein Mensch ohne Allah auskäme. Umgekehrt ist Er von niemandem abhängig. Der zweite Name zeigt, dass Er Sich den Geschöpfen dennoch zuwendet, denn lobenswürdig ist Er dem Kommentar zufolge in dem, was Er an ihnen tut.
+    Bedürftig sind hier alle, und al-Dschalalain setzt hinzu: in jedem Zustand. Es gibt also keine Lebenslage, in der ein Mensch ohne Allah auskäme. Umgekehrt ist Er von niemandem abhängig. Lobenswürdig ist Er dem Kommentar zufolge in dem, was Er an Seinen Geschöpfen tut.
   closingDuaId: musa-need
 - dayOfMonth: 28
   surah: 29

@@ -32,7 +32,7 @@
   surah: 67
   ayah: 2
   explanation: >-
-    Es heißt „die besten Taten“, nicht die meisten. Auf diesen Unterschied machte der Gelehrte Muhammad ibn Adschlan aufmerksam. Dass der Tod vor dem Leben genannt wird, passt zu Ibn Kathirs Erklärung: Auch das Nichtsein, aus dem Allah die Geschöpfe holte, heißt im Koran Tod. Das Leben ist die Prüfung, und wer in ihr fehlt und umkehrt, findet Vergebung.
+    Es heißt „die besten Taten“, nicht die meisten. Auf diesen Unterschied machte der Gelehrte Muhammad ibn Adschlan aufmerksam. Zum Tod, den der Vers zuerst nennt, erklärt Ibn Kathir: Auch das Nichtsein, aus dem Allah die Geschöpfe holte, heißt im Koran Tod. Das Leben ist die Prüfung, und wer in ihr fehlt und umkehrt, findet Vergebung.
   closingDuaId: accept-from-us
 - dayOfMonth: 7
   surah: 4
@@ -152,7 +152,7 @@
   surah: 53
   ayah: 62
   explanation: >-
-    Mit diesem Aufruf endet die Sure. Ihre ersten Zuhörer hatten über den Koran gelacht und sich zerstreut, statt sich von ihm berühren zu lassen. Nun wird ihnen die angemessene Antwort gezeigt. Al-Dschalalain legt den Ton auf den Namen: Vor Allah sollen sie sich niederwerfen, weil Er sie erschaffen hat, und keinem Götzen steht das zu.
+    Mit diesem Aufruf endet die Sure. Ihre ersten Zuhörer hatten über den Koran gelacht und sich vergnügt, statt sich von ihm berühren zu lassen. Nun wird ihnen die angemessene Antwort gezeigt. Al-Dschalalain legt den Ton auf den Namen: Vor Allah sollen sie sich niederwerfen, weil Er sie erschaffen hat, und keinem Götzen steht das zu.
   closingDuaId: direct-our-hearts
 - dayOfMonth: 27
   surah: 43

@@ -14,13 +14,13 @@
   surah: 15
   ayah: 22
   explanation: >-
-    Was befruchten die Winde? Nach al-Dschalalain die Wolken, die daraufhin voll Wasser werden. Auch mit dem Himmel, von dem es herabkommt, sind hier die Wolken gemeint. Den Schluss versteht er so, dass die Speicher des Regens nicht in Menschenhand liegen. Damit wird anschaulich, was der Vers davor allgemein sagt: Die Schatzkammern aller Dinge sind bei Allah.
+    Was befruchten die Winde? Nach al-Dschalalain die Wolken, die daraufhin voll Wasser werden. Auch mit dem Himmel, von dem es herabkommt, sind hier die Wolken gemeint. Den Schluss versteht er so, dass die Speicher des Regens nicht in Menschenhand liegen. Der Vers davor sagt allgemein: Die Schatzkammern aller Dinge sind bei Allah.
   closingDuaId: thanks-for-shelter
 - dayOfMonth: 4
   surah: 78
   ayah: 11
   explanation: >-
-    „Lebensführung“ meint hier den Lebensunterhalt: Der Tag ist die Zeit, in der man ihn verdient. Der Vers ist das Gegenstück zu den beiden vorigen, in denen der Schlaf Erholung bringt und die Nacht alles in Dunkel hüllt. Arbeit und Ruhe haben also beide ihren Platz erhalten. Die Sure zählt das zu den Belegen dafür, dass Allah auch auferwecken kann.
+    „Lebensführung“ meint hier den Lebensunterhalt: Der Tag ist die Zeit, in der man ihn verdient. In den beiden vorigen Versen bringt der Schlaf Erholung, und die Nacht hüllt alles in Dunkel. Die Sure zählt all das zu den Belegen dafür, dass Allah auch auferwecken kann.
   closingDuaId: four-requests
 - dayOfMonth: 5
   surah: 67
@@ -38,7 +38,7 @@
   surah: 39
   ayah: 2
   explanation: >-
-    Auf die Gabe folgt die Antwort: Weil Muhammad das Buch empfangen hat, soll er Allah dienen. Aufrichtig meint dabei rein, nämlich unvermischt mit der Verehrung von irgendetwas anderem. Das richtete sich gegen eine Vorstellung der Mekkaner, die der nächste Vers wiedergibt. Sie hielten ihre Götzen für Vermittler, durch die man Allah näherkomme.
+    Auf die Gabe folgt die Antwort: Weil Muhammad das Buch empfangen hat, soll er Allah dienen. Aufrichtig meint dabei rein, nämlich unvermischt mit der Verehrung von irgendetwas anderem. Der nächste Vers gibt wieder, wie die Mekkaner darüber dachten. Sie hielten ihre Götzen für Vermittler, durch die man Allah näherkomme.
   closingDuaId: allah-is-my-lord
 - dayOfMonth: 8
   surah: 29
@@ -74,7 +74,7 @@
   surah: 17
   ayah: 70
   explanation: >-
-    „Kinder Adams“ sind die Menschen insgesamt. Worin ihre Ehre liegt, zeigt al-Dschalalain an Beispielen: Sie können erkennen, sie können sprechen, und ihr Körper ist wohlproportioniert. Diese Würde reicht für ihn bis über den Tod hinaus. Beim Tragen ist an Reittiere und Schiffe zu denken, beim Vorzug vor anderen Geschöpfen etwa an zahme und wilde Tiere.
+    „Kinder Adams“ sind die Menschen insgesamt. Worin ihre Ehre liegt, zeigt al-Dschalalain an Beispielen: Sie können erkennen, sie können sprechen, und ihr Körper ist wohlproportioniert. Auch dass sie nach dem Tod rein bleiben, zählt er dazu. Beim Tragen ist an Reittiere und Schiffe zu denken, beim Vorzug vor anderen Geschöpfen etwa an zahme und wilde Tiere.
   closingDuaId: sulaiman-gratitude
 - dayOfMonth: 14
   surah: 3
@@ -146,13 +146,13 @@
   surah: 40
   ayah: 65
   explanation: >-
-    Nacht und Tag, Erde und Himmel, Gestalt und Nahrung hat die Sure eben als Gaben Allahs genannt. Dieser Vers zieht die Folgerung. Das Anrufen fasst al-Dschalalain weiter als ein Bittgebet: Es steht für den ganzen Gottesdienst. Aufrichtig ist er, wenn niemand sonst daran Anteil bekommt. Am Ende mündet die Aufzählung in das Lob des Herrn aller Geschöpfe.
+    Nacht und Tag, Erde und Himmel, Gestalt und Nahrung hat die Sure eben als Gaben Allahs genannt. Nun sollen die Menschen Ihn anrufen. Dieses Wort fasst al-Dschalalain weiter als ein Bittgebet: Es steht für den ganzen Gottesdienst. Aufrichtig ist er, wenn niemand sonst daran Anteil bekommt. Am Ende mündet die Aufzählung in das Lob des Herrn aller Geschöpfe.
   closingDuaId: ya-hayyu-ya-qayyum
 - dayOfMonth: 26
   surah: 11
   ayah: 6
   explanation: >-
-    Das Wort für „Tier“ umfasst alles, was sich auf der Erde fortbewegt. Dass sein Unterhalt Allah obliegt, ist nach al-Dschalalain eine Bürgschaft, die Er aus freier Huld eingegangen ist. Er weiß auch, wo jedes Wesen lebt und wo es nach dem Tod ruht; eine zweite Deutung denkt an die Stationen vor der Geburt. Verzeichnet ist das auf der wohlverwahrten Tafel.
+    Das Wort für „Tier“ umfasst alles, was sich auf der Erde fortbewegt. Dass sein Unterhalt Allah obliegt, ist nach al-Dschalalain eine Bürgschaft, die Er aus freier Huld eingegangen ist. Er weiß auch, wo jedes Wesen lebt und wo es nach dem Tod ruht; eine zweite Deutung denkt an die Stationen vor der Geburt. Verzeichnet ist das auf der wohlbehüteten Tafel.
   closingDuaId: musa-need
 - dayOfMonth: 27
   surah: 16
