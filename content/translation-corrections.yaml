@@ -61,6 +61,7 @@
 - { translation: bubenheim, verse: '6:86', from: 'lsma’il', to: 'Isma’il' }
 - { translation: bubenheim, verse: '6:91', from: 'gebührt’', to: 'gebührt' }
 - { translation: bubenheim, verse: '6:96', from: 'läßt’', to: 'läßt' }
+- { translation: bubenheim, verse: '6:104', from: 'einsicht bringende', to: 'einsichtbringende' }
 - { translation: bubenheim, verse: '6:131', from: 'vernichtet’', to: 'vernichtet' }
 - { translation: bubenheim, verse: '6:141', from: 'Früchten’', to: 'Früchten' }
 - { translation: bubenheim, verse: '6:154', from: 'hatte’', to: 'hatte' }
@@ -163,6 +164,7 @@
 - { translation: bubenheim, verse: '26:17', from: 'gehen’', to: 'gehen‘' }
 - { translation: bubenheim, verse: '26:22', from: 'lsra’ils', to: 'Isra’ils' }
 - { translation: bubenheim, verse: '26:59', from: 'lsra’ils', to: 'Isra’ils' }
+- { translation: bubenheim, verse: '26:83', from: 'Rechtschaffenen auf', to: 'Rechtschaffenen auf.' }
 - { translation: bubenheim, verse: '26:147', from: 'Quellen.', to: 'Quellen,' }
 - { translation: bubenheim, verse: '26:148', from: 'In Getreidefeldern', to: 'in Getreidefeldern' }
 - { translation: bubenheim, verse: '26:157', from: 'durch .', to: 'durch.' }
@@ -172,6 +174,7 @@
 - { translation: bubenheim, verse: '27:36', from: 'dieser :', to: 'dieser:' }
 - { translation: bubenheim, verse: '27:49', from: ',Wir', to: '‚Wir' }
 - { translation: bubenheim, verse: '27:49', from: 'Wahrheit’', to: 'Wahrheit‘' }
+- { translation: bubenheim, verse: '28:60', from: 'gegeben geworden', to: 'gegeben worden' }
 - { translation: bubenheim, verse: '29:5', from: 'erwartet-,', to: 'erwartet -,' }
 - { translation: bubenheim, verse: '29:46', from: 'ergeben’', to: 'ergeben' }
 - { translation: bubenheim, verse: '29:50', from: 'Allah .', to: 'Allah.' }
