@@ -151,7 +151,7 @@
       german: O Allah, wenn Du weißt, dass diese Sache
     - arabic: خَيْرٌ لِي فِي دِينِي وَمَعَاشِي وَعَاقِبَةِ أَمْرِي
       transliteration: Khayrun lī fī dīnī wama‘āshī wa‘āqibati amrī
-      german: gut ist für meine Religion, mein Leben und mein Ende,
+      german: gut ist für mich, für meine Religion, mein Leben und mein Ende,
     - arabic: فَاقْدُرْهُ لِي
       transliteration: Faqdurhu lī
       german: dann bestimme sie für mich.
@@ -160,7 +160,7 @@
       german: Und wenn Du weißt, dass diese Sache
     - arabic: شَرٌّ لِي فِي دِينِي وَمَعَاشِي وَعَاقِبَةِ أَمْرِي
       transliteration: Sharrun lī fī dīnī wama‘āshī wa‘āqibati amrī
-      german: schlecht ist für meine Religion, mein Leben und mein Ende,
+      german: schlecht ist für mich, für meine Religion, mein Leben und mein Ende,
     - arabic: فَاصْرِفْهُ عَنِّي وَاصْرِفْنِي عَنْهُ
       transliteration: Faṣrifhu ‘annī waṣrifnī ‘anhu
       german: dann wende sie von mir ab und mich von ihr.

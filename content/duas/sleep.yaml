@@ -118,4 +118,4 @@
       german: Alles Lob gebührt Allah, der uns das Leben zurückgab,
     - arabic: بَعْدَ مَا أَمَاتَنَا وَإِلَيْهِ النُّشُورُ
       transliteration: Ba‘da mā amātanā wa-ilayhi n-nushūru
-      german: nachdem Er uns sterben ließ, und zu Ihm führt die Auferstehung.
+      german: nachdem Er uns hatte sterben lassen, und zu Ihm führt die Auferstehung.

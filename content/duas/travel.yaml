@@ -85,7 +85,7 @@
     - verse: { surah: 23, ayah: 29, wordFrom: 2, wordTo: 5 }
       german: Mein Herr, lass mich an einem gesegneten Ort ankommen.
     - verse: { surah: 23, ayah: 29, wordFrom: 6, wordTo: 8 }
-      german: Du bist der Beste, der Unterkunft gewährt.
+      german: Du bist der Beste derer, die Unterkunft gewähren.
 
 - id: rain
   title: Bei Regen

@@ -46,7 +46,7 @@ cards:
       - Das Haus des Propheten
     correctIndex: 0
     explanation: >-
-      Gemeint ist die Kaaba. In Sure 105 wird sie beschützt, in Sure 106 sollen die Quraisch ihrem Herrn dienen.
+      Gemeint ist die Kaaba. In Sure 105 wird sie beschützt, in Sure 106 sollen die Quraisch dem Herrn dieses Hauses dienen.
 
   - type: word
     title: Brot und Sicherheit

@@ -14,7 +14,7 @@ cards:
   - type: word
     title: Zwei Namen, ein Klang
     body: >-
-      Der Koran beginnt mit ar-Raḥmān und ar-Raḥīm. Sprich beide Namen langsam, und du hörst dieselben drei Laute: r, ḥ und m. Nach as-Sa‘di stehen sie für eine Barmherzigkeit, die alles umfasst und jedes Lebewesen erreicht.
+      Im ersten Vers des Korans stehen ar-Raḥmān und ar-Raḥīm. Sprich beide Namen langsam, und du hörst dieselben drei Laute: r, ḥ und m. Nach as-Sa‘di stehen sie für eine Barmherzigkeit, die alles umfasst und jedes Lebewesen erreicht.
     refs:
       - { surah: 1, ayah: 1, wordFrom: 3, wordTo: 4 }
 

@@ -13,7 +13,7 @@ cards:
   - type: verseLink
     title: Nach einer Zeit der Stille
     body: >-
-      Die Offenbarung war eine Weile ausgeblieben, und Gegner spotteten, sein Herr habe den Propheten verlassen. Darauf antwortet nach al-Dschalalain die Sure Ad-Duha. Sie endet mit drei Erinnerungen und drei Aufträgen. Ibn Kathir ordnet sie einander paarweise zu.
+      Die Offenbarung war eine Weile ausgeblieben, und Gegner spotteten, der Prophet sei von seinem Herrn verlassen. Darauf antwortet nach al-Dschalalain die Sure Ad-Duha. Sie endet mit drei Erinnerungen und drei Aufträgen. Ibn Kathir ordnet sie einander paarweise zu.
     refs:
       - { surah: 93, ayah: 3 }
       - { surah: 93, ayah: 6 }

@@ -11,7 +11,7 @@ cards:
   - type: word
     title: Zweimal „Frieden“
     body: >-
-      Fremde treten bei Ibrahim ein. Er weiß noch nicht, dass es Engel sind. Sie grüßen, er grüßt zurück, und im Deutschen klingt beides gleich. Im Arabischen sagen sie salāman, er aber antwortet salāmun.
+      Fremde treten bei Ibrahim ein. Er weiß noch nicht, dass es Engel sind. Sie grüßen, er grüßt zurück, und im Deutschen klingt beides fast gleich. Im Arabischen sagen sie salāman, er aber antwortet salāmun.
     refs:
       - { surah: 51, ayah: 25, wordFrom: 5, wordTo: 7 }
 

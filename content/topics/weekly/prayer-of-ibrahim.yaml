@@ -28,7 +28,7 @@ cards:
   - type: word
     title: Die Antwort
     body: >-
-      Sechzig Suren weiter stehen fast dieselben Worte, nun als vollendete Tatsache. Aus „schicke“ ist „Er hat geschickt“ geworden. Für Ibn Kathir bestätigt dieser Vers, dass Allah Ibrahims Gebet mit dem Propheten Muhammad erhört hat.
+      Sechzig Suren weiter stehen fast dieselben Worte, nun als vollendete Tatsache. Im Arabischen ist es dasselbe Verb: Aus „schicke“ wird „Er hat geschickt“. Für Ibn Kathir bestätigt dieser Vers, dass Allah Ibrahims Gebet mit dem Propheten Muhammad erhört hat.
     refs:
       - { surah: 62, ayah: 2, wordFrom: 6, wordTo: 14 }
 
