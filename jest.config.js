@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
   'adhan',
   'approx-string-match',
   'lucide-react-native',
+  'p-timeout',
   'standard-navigation',
 ];
 

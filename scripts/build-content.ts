@@ -6,6 +6,7 @@ import type { LocatedRecord } from './content/calendar/readCalendar';
 import { compileDuas } from './content/compileDuas';
 import { compileSurahs } from './content/compileSurahs';
 import { compileTafsir } from './content/compileTafsir';
+import { compileTopics } from './content/compileTopics';
 import { compileWordData } from './content/compileWordData';
 import { compileQuran, groupBySurah } from './content/quran/compileQuran';
 import { ContentError } from './content/readContentFile';
@@ -29,6 +30,7 @@ function buildContent(): void {
   const duas = compileDuas(verses);
   const dailyVerses = compileDailyVerses(notes, duas);
   const hadith = compileHadith();
+  const topics = compileTopics(verses, wordData.roots);
 
   assertUniqueSentences([
     ...introductionProse,
@@ -45,6 +47,7 @@ function buildContent(): void {
   writeJson('duas.json', duas);
   writeCalendar('dailyVerses', dailyVerses);
   writeCalendar('hadith', hadith);
+  writeJson('topics.json', topics);
   writeJsonChunks('words', wordData.lemmaIndexesBySurah);
   writeJson('roots.json', wordData.roots);
   writeJson('lemmas.json', wordData.lemmas);

@@ -33,7 +33,7 @@ const recordSchema = z.strictObject({
 function joinPhrases(phrases: DuaText[]): DuaText {
   return {
     arabic: phrases.map(phrase => phrase.arabic).join(' '),
-    transliteration: phrases.map(phrase => phrase.transliteration).join(' '),
+    transliteration: phrases.map(phrase => phrase.transliteration).join(' · '),
     german: phrases.map(phrase => phrase.german).join(' '),
   };
 }

@@ -1,5 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
+import { createContentApi } from '@/api/createContentApi';
+
+import { getAppConfig } from './appConfig';
 import { nativeBackupFileService } from './backupFiles/nativeBackupFileService';
 import { nativeClockService } from './clock/nativeClockService';
 import type { Services } from './Services';
@@ -7,6 +10,7 @@ import { nativeSharingService } from './sharing/nativeSharingService';
 import { nativeStorageService } from './storage/nativeStorageService';
 
 export const nativeServices: Services = {
+  api: createContentApi(getAppConfig().apiUrl),
   backupFiles: nativeBackupFileService,
   clock: nativeClockService,
   createUuid: randomUUID,

@@ -7,6 +7,7 @@ import { createReadingStore } from './readingStore';
 import { createSettingsStore } from './settingsStore';
 import { createToastStore } from './toastStore';
 import { createTopicProgressStore } from './topicProgressStore';
+import { createTopicsStore } from './topicsStore';
 
 export interface Stores {
   collection: ReturnType<typeof createCollectionStore>;
@@ -16,6 +17,7 @@ export interface Stores {
   settings: ReturnType<typeof createSettingsStore>;
   toast: ReturnType<typeof createToastStore>;
   topicProgress: ReturnType<typeof createTopicProgressStore>;
+  topics: ReturnType<typeof createTopicsStore>;
 }
 
 /** Creates every store and resolves once each has loaded its stored value or reported an error. */
@@ -30,6 +32,7 @@ export async function createStores(services: Services): Promise<Stores> {
     settings: createSettingsStore(dependencies),
     toast: createToastStore(),
     topicProgress: createTopicProgressStore(dependencies),
+    topics: createTopicsStore(dependencies),
   };
   await persistence.getState().synchronizeStores();
   return stores;

@@ -10,3 +10,8 @@ export function formatIsoDate(date: Date): string {
 export function formatWeekdayAndDate(date: Date): string {
   return format(date, 'EEEE, d. MMMM', { locale: de });
 }
+
+/** Returns the ISO week, such as "2026-W53". These strings sort chronologically. */
+export function formatIsoWeek(date: Date): string {
+  return format(date, "RRRR-'W'II");
+}

@@ -1,4 +1,4 @@
-import type { Verse } from './types';
+import type { Verse, WordRangeReference } from './types';
 import { formatVerseKey } from './verseReference';
 
 export interface ArabicWord {
@@ -42,4 +42,10 @@ export function splitArabicWords(
     const [, leadingSign = '', text = '', trailingSign = ''] = WORD_WITH_SIGNS.exec(token) ?? [];
     return { position: index + 1, text, leadingSign, trailingSign };
   });
+}
+
+/** False for every word when the reference names no word range. */
+export function isWordInRange(position: number, { wordFrom, wordTo }: WordRangeReference): boolean {
+  if (wordFrom === undefined && wordTo === undefined) return false;
+  return position >= (wordFrom ?? 1) && position <= (wordTo ?? Infinity);
 }

@@ -18,3 +18,15 @@ export function restoreInitialVowel(transliteration: string): string {
 export function joinTransliteratedWords(words: readonly string[]): string {
   return restoreInitialVowel(words.join(' ')).replace(/[^‘]/, letter => letter.toUpperCase());
 }
+
+/**
+ * Prepares a translated verse for display without its neighbours: it starts with a capital, has no
+ * unpaired quotation mark, and ends in an ellipsis when its sentence continues.
+ */
+export function formatStandaloneVerse(germanText: string): string {
+  return germanText
+    .replace(/^([^„“]*)“/, '$1')
+    .replace(/„([^“]*)$/, '$1')
+    .replace(/\p{L}/u, letter => letter.toUpperCase())
+    .replace(/([\p{L})])[\s,;:-]*$/u, '$1 …');
+}
