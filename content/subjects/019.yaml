@@ -1,0 +1,27 @@
+- { ayah: 3, subjects: [leise beten, stilles Bittgebet, heimlich Dua machen, Zacharias ruft Allah an, Zakariyya] }
+- { ayah: 4, subjects: [Dua von Zakariyya, Zacharias, Zekeriya, Altersschwäche, graue Haare, ich werde alt und schwach, im Bittgebet nie enttäuscht worden, Hoffnung auf Erhörung] }
+- { ayah: 5, subjects: [Kinderwunsch, Unfruchtbarkeit, Dua für ein Kind, Zacharias bittet um einen Erben, wir können keine Kinder bekommen] }
+- { ayah: 7, subjects: [Johannes der Täufer, Geburt von Yahya wird angekündigt, Zacharias bekommt einen Sohn, erhörtes Gebet, Kind im hohen Alter] }
+- { ayah: 9, subjects: [für Allah ist alles leicht, nichts ist unmöglich für Gott, Allmacht, meine Lage scheint aussichtslos, auf ein Wunder hoffen] }
+- { ayah: 12, subjects: [Yahya, Johannes der Täufer, Weisheit schon als Kind, an der Schrift festhalten] }
+- { ayah: 16, subjects: [Maria, Maryam, Meryem, Geschichte von Maria, Mutter von Jesus, Was sagt der Koran über Maria] }
+- { ayah: 17, subjects: [Engel Gabriel erscheint Maria, Dschibril, Cebrail, Engel in Menschengestalt, Verkündigung an Maria] }
+- { ayah: 20, subjects: [Jungfrauengeburt, Jungfrau Maria, Jesus ohne Vater geboren, Wie wurde Maria schwanger, Keuschheit von Maryam] }
+- { ayah: 23, subjects: [Geburt Jesu, Maria unter der Palme, Wehen, Geburtsschmerzen, Entbindung, Wo wurde Jesus geboren, Weihnachtsgeschichte im Koran] }
+- { ayah: 24, subjects: [sei nicht traurig, Trost für Maria, Hilfe bei der Geburt, ich habe Angst vor der Entbindung, Bach unter Maryam] }
+- { ayah: 25, subjects: [Datteln, Dattelpalme schütteln, Datteln bei der Geburt, Versorgung für Maria, den eigenen Teil beitragen] }
+- { ayah: 26, subjects: [Schweigegelübde, Schweigefasten von Maria, iss und trink und sei frohen Mutes, Stärkung nach der Entbindung] }
+- { ayah: 30, subjects: [Jesus spricht in der Wiege, sprechendes Baby, Isa ist Diener Allahs, Jesus als Prophet, Wer ist Jesus im Islam, erste Worte Jesu] }
+- { ayah: 32, subjects: [gut zur Mutter sein, Mutter ehren, Jesus und seine Mutter, Sanftmut von Isa] }
+- { ayah: 33, subjects: [Friede sei auf Jesus, Tod und Auferstehung Jesu, Tag der Geburt von Isa, Wird Jesus sterben] }
+- { ayah: 35, subjects: [Ist Jesus Gottes Sohn, Allah hat kein Kind, sei und es ist, Kun fayakun, Gottessohnschaft] }
+- { ayah: 39, subjects: [Tag der Reue, Yaum al-Hasra, zu spät bereuen, Bedauern im Jenseits] }
+- { ayah: 42, subjects: [Abraham und sein Vater, Ibrahim, Götzen hören und sehen nicht, respektvoll mit den Eltern über den Glauben reden, mein Vater glaubt nicht] }
+- { ayah: 47, subjects: [freundlich bleiben trotz Ablehnung, Abraham betet für seinen Vater, Streit mit den Eltern wegen der Religion, meine Familie lehnt meinen Glauben ab] }
+- { ayah: 54, subjects: [Ismail, Ismael, Versprechen halten, zu seinem Wort stehen, Zuverlässigkeit] }
+- { ayah: 56, subjects: [Idris, Henoch, Wer war der Prophet Idris, wahrhaftiger Prophet] }
+- { ayah: 58, subjects: [weinen beim Hören des Korans, Tränen in der Niederwerfung, Sadschda, Abstammung der Propheten] }
+- { ayah: 59, subjects: [Gebet vernachlässigen, nicht beten, Gebete auslassen, Was passiert wenn man nicht betet, Namaz aufgeben, den Gelüsten folgen] }
+- { ayah: 64, subjects: [Allah vergisst nichts, dein Herr ist nicht vergesslich, Hat Allah mich vergessen, Engel kommen nur auf Befehl herab] }
+- { ayah: 71, subjects: [Muss jeder an der Hölle vorbei, Sirat-Brücke, Brücke über die Hölle, Dschahannam überqueren] }
+- { ayah: 96, subjects: [Allah schenkt Liebe, Zuneigung in den Herzen der Menschen, beliebt sein, ich möchte geliebt werden, Liebe als Lohn des Glaubens] }

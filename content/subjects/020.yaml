@@ -1,0 +1,33 @@
+- { ayah: 2, subjects: [Koran soll nicht unglücklich machen, Religion ist keine Last, Taha, ich fühle mich von der Religion überfordert, Wozu wurde der Koran offenbart] }
+- { ayah: 5, subjects: [Thron Allahs, Wo ist Allah, Istiwa, Arsch, der Allerbarmer über dem Thron] }
+- { ayah: 7, subjects: [Allah kennt jedes Geheimnis, verborgenste Gedanken, Hört Allah auch leise Worte, Allwissenheit] }
+- { ayah: 8, subjects: [die schönsten Namen, Asma ul-Husna, Esmaül Hüsna, Namen Allahs] }
+- { ayah: 12, subjects: [Moses am Feuer, brennender Dornbusch, zieh deine Schuhe aus, heiliges Tal Tuwa, Allah spricht mit Musa, Berufung von Moses] }
+- { ayah: 14, subjects: [Warum beten wir, Sinn des Gebets, beten um an Allah zu denken, Ich bin Allah, Salah, Namaz] }
+- { ayah: 20, subjects: [Stab wird zur Schlange, Stock von Musa, Wunder von Moses, Moses wirft seinen Stab] }
+- { ayah: 25, subjects: [Rabbi schrah li sadri, Rabbishrah li sadri, Herr weite mir die Brust, Dua von Musa, Bittgebet von Moses, Dua vor einer Prüfung, ich habe Prüfungsangst, ich bin nervös, Lampenfieber, Dua vor dem Vorstellungsgespräch] }
+- { ayah: 26, subjects: [Dua um Erleichterung, wa yassir li amri, mach es mir leicht, ich stehe vor einer schweren Aufgabe, Dua für gutes Gelingen] }
+- { ayah: 27, subjects: [Stottern, Sprachfehler, Knoten in der Zunge, Dua vor einem Vortrag, ich habe Angst vor anderen zu sprechen, Referat, Redeangst] }
+- { ayah: 30, subjects: [Aaron, Harun, Bruder von Moses, Geschwister unterstützen einander, um einen Helfer bitten] }
+- { ayah: 39, subjects: [Moses im Körbchen, Baby im Nil, Musa im Kasten, unter Allahs Augen aufwachsen, Allahs Liebe zu Moses] }
+- { ayah: 44, subjects: [sanft reden, freundlich kritisieren, Höflichkeit gegenüber Gegnern, Dawa mit Milde, Moses und Aaron beim Pharao, Wie spreche ich mit schwierigen Menschen] }
+- { ayah: 46, subjects: [fürchtet euch nicht Ich bin mit euch, Allah hört und sieht, Allah ist bei mir, ich habe Angst, ich fühle mich bedroht, Mut, Beistand Gottes] }
+- { ayah: 50, subjects: [Allah gab allem seine Gestalt, Instinkt, Führung aller Geschöpfe, Moses erklärt dem Pharao wer Gott ist] }
+- { ayah: 55, subjects: [aus Erde erschaffen und zur Erde zurück, Beerdigung, Begräbnis, Vers am Grab, Erdbestattung, Minha chalaqnakum] }
+- { ayah: 69, subjects: [Zauberer haben keinen Erfolg, Sihr, Magie ist Täuschung, Vers gegen Zauber, Moses besiegt die Magier, Büyü] }
+- { ayah: 72, subjects: [Mut vor dem Tyrannen, Zauberer trotzen dem Pharao, Glaube trotz Drohung, zur Wahrheit stehen] }
+- { ayah: 77, subjects: [Auszug aus Ägypten, Exodus, trockener Weg durch das Meer, Moses führt die Israeliten hinaus] }
+- { ayah: 82, subjects: [Allah vergibt dem der bereut, Tauba, Bedingungen der Reue, ich will mich bessern, al-Ghaffar] }
+- { ayah: 84, subjects: [zu Allah eilen, Allahs Zufriedenheit suchen, Sehnsucht nach Allah, Moses eilt zum Berg] }
+- { ayah: 85, subjects: [Samiri, Wer verführte das Volk von Moses, Versuchung der Israeliten, Urheber des goldenen Kalbs] }
+- { ayah: 88, subjects: [goldenes Kalb, Kalb des Samiri, Götzendienst der Israeliten, blökendes Götzenbild] }
+- { ayah: 94, subjects: [Moses packt Aaron am Bart, Streit zwischen Musa und Harun, Spaltung vermeiden, Bart] }
+- { ayah: 105, subjects: [Was geschieht mit den Bergen am Jüngsten Tag, Berge zerfallen zu Staub, Erde wird eingeebnet, Ende der Welt] }
+- { ayah: 109, subjects: [Fürsprache am Jüngsten Tag, Schafaa, Şefaat, Wer darf Fürbitte einlegen] }
+- { ayah: 114, subjects: [Rabbi zidni ilma, Herr mehre mein Wissen, Dua für Wissen, Dua zum Lernen, Bildung, Schule und Studium, ich lerne für eine Klausur, Streben nach Wissen, Ilm, Koran ohne Hast lernen] }
+- { ayah: 115, subjects: [Adam vergaß, Vergesslichkeit des Menschen, Willensschwäche, fehlende Entschlossenheit] }
+- { ayah: 121, subjects: [Adam und Eva essen vom Baum, verbotene Frucht, Sündenfall, War Eva allein schuld, erste Sünde] }
+- { ayah: 124, subjects: [beengtes Leben, sich von Allah abwenden, Leben ohne Gott, Folgen der Abkehr vom Koran, blind auferweckt werden] }
+- { ayah: 130, subjects: [Gebetszeiten, Lobpreis vor Sonnenaufgang und Sonnenuntergang, Fadschr und Asr, Gerede geduldig ertragen, Zufriedenheit durch Dhikr, fünf tägliche Gebete] }
+- { ayah: 131, subjects: [sich mit anderen vergleichen, Neid auf Wohlstand, ich bin neidisch auf das Leben anderer, Glanz der Dunya, Genügsamkeit, Luxus anderer Leute] }
+- { ayah: 132, subjects: [Familie zum Gebet anhalten, Kinder zum Beten erziehen, religiöse Erziehung, beim Gebet dranbleiben, Gebet und Rizq] }

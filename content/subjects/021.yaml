@@ -1,0 +1,28 @@
+- { ayah: 1, subjects: [die Abrechnung ist nah, Achtlosigkeit, Ghafla, sorglos in den Tag leben, das Jenseits verdrängen] }
+- { ayah: 7, subjects: [Gelehrte fragen, fragt die Wissenden, bei Unwissen nachfragen, Waren alle Propheten Männer] }
+- { ayah: 16, subjects: [Schöpfung ist kein Spiel, Hat das Universum einen Sinn, Zweck der Welt, nichts ist zum Spaß erschaffen] }
+- { ayah: 18, subjects: [Wahrheit besiegt die Lüge, Haqq und Batil, das Falsche vergeht, Wahrheit setzt sich durch] }
+- { ayah: 22, subjects: [Warum gibt es nur einen Gott, Beweis für die Einheit Gottes, mehrere Götter brächten Chaos, Tauhid, Argument gegen Polytheismus] }
+- { ayah: 23, subjects: [Darf man Allah hinterfragen, Allah schuldet keine Rechenschaft, Souveränität Gottes, Menschen müssen sich verantworten] }
+- { ayah: 25, subjects: [Botschaft aller Propheten, Monotheismus, Tauhid, Was lehrten alle Gesandten, es gibt keinen Gott außer Mir] }
+- { ayah: 30, subjects: [Urknall, Big Bang, Entstehung des Universums, alles Leben kommt aus dem Wasser, Ursprung des Lebens, Himmel und Erde waren eins, Koran und Wissenschaft] }
+- { ayah: 32, subjects: [Himmel als schützendes Dach, Atmosphäre, Himmelsgewölbe, Zeichen am Himmel] }
+- { ayah: 33, subjects: [Umlaufbahnen, Orbit von Sonne und Mond, Astronomie, Bewegung der Himmelskörper, Tag und Nacht] }
+- { ayah: 35, subjects: [jede Seele wird den Tod kosten, jeder muss sterben, Sterblichkeit, Prüfung durch Glück und Leid, Warum gibt es Gutes und Schlechtes, Kullu nafsin dhaiqatul maut] }
+- { ayah: 37, subjects: [Ungeduld, Hast, der Mensch ist voreilig, alles sofort haben wollen] }
+- { ayah: 47, subjects: [Waage der Taten, Mizan, Gerechtigkeit am Jüngsten Tag, Gewicht eines Senfkorns, Wie werden Taten gewogen] }
+- { ayah: 58, subjects: [Abraham zerschlägt die Götzen, Ibrahim zerstört die Statuen, der große Götze bleibt stehen, Machtlosigkeit der Idole] }
+- { ayah: 69, subjects: [Abraham im Feuer, Ibrahim wird ins Feuer geworfen, o Feuer sei kühl und friedlich, Rettung aus den Flammen, Ya naru kuni bardan] }
+- { ayah: 79, subjects: [Urteil von Salomo, David und Salomo als Richter, Weisheit von Sulaiman, Berge und Vögel preisen mit Dawud] }
+- { ayah: 83, subjects: [Hiob, Ayyub, Eyüp, Dua bei Krankheit, ich bin krank, ich habe Schmerzen, chronische Krankheit, Geduld im Leid, Anni massaniyad durru] }
+- { ayah: 84, subjects: [Heilung von Hiob, Ayyub wird erhört, Ende des Leidens, Genesung, ich habe alles verloren, Allah ersetzt den Verlust] }
+- { ayah: 87, subjects: [Jona im Wal, Yunus im Bauch des Fisches, Dua von Yunus, La ilaha illa anta subhanaka, Bittgebet in der Not, Dhun-Nun, Jonas, ich sehe keinen Ausweg, Ruf aus der Dunkelheit, eigenen Fehler eingestehen] }
+- { ayah: 88, subjects: [Rettung aus dem Kummer, Allah erhört Yunus, so rettet Allah die Gläubigen, ich habe großen Kummer, Befreiung von Sorgen] }
+- { ayah: 89, subjects: [Dua bei Kinderlosigkeit, unerfüllter Kinderwunsch, Herr lass mich nicht allein, Rabbi la tadharni fardan, Zacharias, ich wünsche mir ein Baby] }
+- { ayah: 90, subjects: [zu guten Taten eilen, mit Hoffnung und Furcht beten, Zacharias wird erhört, Demut im Bittgebet] }
+- { ayah: 91, subjects: [Keuschheit von Maria, Maria und Jesus als Zeichen, Geist wird Maryam eingehaucht, Empfängnis Jesu] }
+- { ayah: 92, subjects: [eine einzige Umma, Einheit der Gläubigen, Ümmet, gemeinsame Religion der Propheten] }
+- { ayah: 96, subjects: [Gog und Magog, Yadschudsch und Madschudsch, Yecüc Mecüc, Zeichen der Endzeit] }
+- { ayah: 104, subjects: [Himmel wird zusammengerollt, Ende des Universums, Himmel wie eine Schriftrolle, neue Schöpfung] }
+- { ayah: 105, subjects: [Psalmen, Zabur, Zebur, die Gerechten erben die Erde, Wem gehört am Ende das Land] }
+- { ayah: 107, subjects: [Barmherzigkeit für die Welten, Rahmatan lil alamin, Warum wurde Muhammad gesandt, Prophet Mohammed als Gnade für alle, Prophet der Barmherzigkeit, Alemlere rahmet] }

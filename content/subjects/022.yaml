@@ -1,0 +1,27 @@
+- { ayah: 1, subjects: [Beben der Stunde, Erdbeben am Jüngsten Tag, Weltuntergang, Kıyamet] }
+- { ayah: 2, subjects: [Schrecken des Jüngsten Tages, stillende Mutter vergisst ihr Kind, Menschen taumeln wie betrunken, Panik beim Weltende] }
+- { ayah: 5, subjects: [Zweifel an der Auferstehung, Entwicklung im Mutterleib, Embryo, Lebensphasen des Menschen, Demenz im Alter, Schwangerschaft, tote Erde wird lebendig] }
+- { ayah: 7, subjects: [Auferstehung aus den Gräbern, die Stunde kommt gewiss, Gibt es ein Leben nach dem Tod, Qiyama] }
+- { ayah: 11, subjects: [Glaube nur in guten Zeiten, wankelmütiger Glaube, Allah am Rande dienen, sich bei Prüfungen abwenden, schwacher Iman] }
+- { ayah: 17, subjects: [andere Religionen, Juden und Christen und Sabier, Zoroastrier, Allah richtet zwischen den Religionen, Wer urteilt über Andersgläubige] }
+- { ayah: 18, subjects: [die ganze Schöpfung wirft sich nieder, Natur betet Allah an, Tiere und Bäume dienen Gott, Sudschud, Secde] }
+- { ayah: 23, subjects: [Kleidung im Paradies, Gold und Seide, Schmuck in Dschanna, Armreifen und Perlen] }
+- { ayah: 26, subjects: [Abraham und die Kaaba, Ort des Hauses Allahs, Kaaba rein halten, Ibrahim in Mekka] }
+- { ayah: 27, subjects: [Hadsch, Pilgerfahrt nach Mekka, Abraham ruft zur Wallfahrt, Hac, Hajj, Pilger aus aller Welt] }
+- { ayah: 28, subjects: [Nutzen des Hadsch, zehn Tage von Dhul-Hiddscha, Opferfleisch an Arme verteilen, Tage des Opferfests] }
+- { ayah: 29, subjects: [Tawaf, Kaaba umrunden, Ihram beenden, Gelübde erfüllen, Tavaf] }
+- { ayah: 30, subjects: [Falschaussage meiden, Lügen, Heiliges achten, Götzenbilder meiden, falsches Zeugnis] }
+- { ayah: 32, subjects: [Riten Allahs ehren, Taqwa des Herzens, Respekt vor religiösen Symbolen, Schaair] }
+- { ayah: 36, subjects: [Opfertier schlachten, Schächten, Bismillah beim Schlachten, Kurban-Fleisch verteilen, Opferkamele] }
+- { ayah: 37, subjects: [Sinn des Opferfests, Kurban Bayramı, Eid al-Adha, Warum opfern Muslime Tiere, weder Fleisch noch Blut erreicht Allah, Qurbani, auf die innere Haltung kommt es an] }
+- { ayah: 38, subjects: [Allah verteidigt die Gläubigen, Schutz durch Allah, ich fühle mich wehrlos, Allah liebt keine Verräter] }
+- { ayah: 39, subjects: [Selbstverteidigung, Erlaubnis zum Kampf, Wann ist Krieg erlaubt, Verteidigungskrieg, Notwehr, Dschihad gegen Angreifer] }
+- { ayah: 40, subjects: [Schutz von Kirchen und Synagogen, Gotteshäuser schützen, Klöster und Moscheen, Vertreibung wegen des Glaubens, religiöse Verfolgung] }
+- { ayah: 41, subjects: [Macht verantwortlich nutzen, Pflichten der Regierenden, Gutes gebieten und Schlechtes verbieten, gerechte Herrschaft] }
+- { ayah: 46, subjects: [blinde Herzen, nicht die Augen sind blind sondern die Herzen, mit dem Herzen verstehen, durch Reisen lernen, Einsicht] }
+- { ayah: 47, subjects: [ein Tag ist wie tausend Jahre, Zeit bei Allah, Relativität der Zeit, Wie lang ist ein Tag bei Gott] }
+- { ayah: 52, subjects: [Satan wirft etwas dazwischen, Allah schützt die Offenbarung, satanische Verse, Einflüsterung bei Propheten] }
+- { ayah: 70, subjects: [alles steht geschrieben, Vorherwissen Allahs, Qadar, Buch des Schicksals] }
+- { ayah: 73, subjects: [Gleichnis von der Fliege, Götzen können keine Fliege erschaffen, Insekten, Ohnmacht falscher Götter] }
+- { ayah: 77, subjects: [Verbeugung und Niederwerfung, Ruku und Sudschud, Gutes tun, Bewegungen im Gebet] }
+- { ayah: 78, subjects: [keine Härte in der Religion, Woher kommt der Name Muslim, Dschihad als Anstrengung, Religion Abrahams, an Allah festhalten, Nimal maula wa niman nasir] }

@@ -1,0 +1,24 @@
+- { ayah: 1, subjects: [erfolgreich sind die Gläubigen, Eigenschaften der Gläubigen, Qad aflahal muminun, wahrer Erfolg, Was macht einen guten Muslim aus] }
+- { ayah: 2, subjects: [Konzentration im Gebet, Khushu, Chuschu, Huşu, Andacht und Demut beim Beten, ich bin im Gebet abgelenkt] }
+- { ayah: 3, subjects: [leeres Gerede meiden, Geschwätz, Zeitverschwendung, Laghw, sinnlose Unterhaltung] }
+- { ayah: 5, subjects: [Keuschheit, sexuelle Enthaltsamkeit, Triebe beherrschen, Sexualmoral, Scham hüten] }
+- { ayah: 8, subjects: [Amana, Emanet, Vertrauenswürdigkeit, Anvertrautes bewahren, Zusagen einhalten] }
+- { ayah: 11, subjects: [Firdaus, Firdevs, höchste Stufe des Paradieses, Erben des Paradieses] }
+- { ayah: 12, subjects: [Mensch aus Lehm, Woraus wurde der Mensch erschaffen, Ursprung des Menschen, Erschaffung aus Ton] }
+- { ayah: 14, subjects: [Embryo, Embryologie, Entwicklung des Babys im Bauch, Stadien der Schwangerschaft, Fötus, Knochen mit Fleisch bekleidet, Wie entsteht ein Mensch, Alaqa und Mudgha] }
+- { ayah: 18, subjects: [Grundwasser, Regen nach Maß, Wasserkreislauf, Wasser ist nicht selbstverständlich] }
+- { ayah: 20, subjects: [Olivenbaum, Olivenöl, Baum vom Berg Sinai, Öl als Speise] }
+- { ayah: 27, subjects: [Arche Noah, Nuh baut das Schiff, von jedem Tier ein Paar, Sintflut] }
+- { ayah: 29, subjects: [Dua bei der Ankunft, Dua beim Einzug in eine neue Wohnung, gesegnete Unterkunft, ich ziehe um, Rabbi anzilni munzalan mubarakan, Bittgebet von Noah] }
+- { ayah: 51, subjects: [von den guten Dingen essen, Tayyib, reine Nahrung, halal essen und Gutes tun] }
+- { ayah: 53, subjects: [Sekten, Spaltung der Religion, jede Gruppe hält sich für richtig, Konfessionen] }
+- { ayah: 60, subjects: [Sorge ob Taten angenommen werden, mit bangem Herzen spenden, Demut trotz guter Werke, Ehrfurcht beim Geben] }
+- { ayah: 62, subjects: [niemand wird über seine Kraft belastet, Allah verlangt nichts Unmögliches, Grenzen der Belastbarkeit, Buch der Taten sagt die Wahrheit] }
+- { ayah: 91, subjects: [kein Gott neben Allah, Götter würden miteinander streiten, Widerlegung der Vielgötterei, Allah hat keine Kinder] }
+- { ayah: 96, subjects: [Böses mit Gutem abwehren, auf Beleidigung freundlich antworten, nicht mit gleicher Münze heimzahlen, ich werde provoziert] }
+- { ayah: 97, subjects: [Dua gegen Einflüsterungen, Waswasa, Vesvese, Schutz vor dem Teufel, ich habe aufdringliche Gedanken, Zuflucht vor Schaitan] }
+- { ayah: 99, subjects: [Reue auf dem Sterbebett, Wunsch ins Leben zurückzukehren, Todesstunde, Was sagt der Mensch wenn der Tod kommt] }
+- { ayah: 100, subjects: [Barzach, Berzah, Zwischenwelt, Leben im Grab, Was passiert nach dem Tod, Gibt es Wiedergeburt, Reinkarnation, Können Tote zurückkehren] }
+- { ayah: 102, subjects: [schwere Waagschale, gute Taten überwiegen, Mizan, Wer hat am Jüngsten Tag Erfolg] }
+- { ayah: 115, subjects: [nicht umsonst erschaffen, Hat das Leben einen Sinn, Zweck des Daseins, Rückkehr zu Allah] }
+- { ayah: 118, subjects: [Dua um Vergebung und Erbarmen, Rabbighfir warham, kurzes Bittgebet um Gnade, Istighfar] }

@@ -1,0 +1,26 @@
+- { ayah: 2, subjects: [Zina, Strafe für Unzucht, Ehebruch, hundert Peitschenhiebe, Sex außerhalb der Ehe, Auspeitschung, Hadd-Strafe] }
+- { ayah: 3, subjects: [Heirat nach Zina, Darf man jemanden heiraten der Unzucht begeht, Eheverbot, Keuschheit bei der Partnerwahl] }
+- { ayah: 4, subjects: [vier Zeugen, falsche Anschuldigung des Ehebruchs, Verleumdung von Frauen, Qadhf, Rufmord, Iftira, achtzig Hiebe] }
+- { ayah: 6, subjects: [Ehefrau der Untreue beschuldigen, Verdacht auf Fremdgehen, Lian, Schwur der Eheleute, Ehebruch ohne Zeugen] }
+- { ayah: 11, subjects: [Verleumdung von Aischa, Aisha, Ifk, Halsbandgeschichte, Lüge über die Frau des Propheten, aus Schlechtem wird Gutes] }
+- { ayah: 12, subjects: [gut von anderen denken, Husn az-Zann, Unschuldsvermutung, Gerüchten nicht glauben] }
+- { ayah: 15, subjects: [Gerüchte verbreiten, ungeprüft weitererzählen, Klatsch ist keine Kleinigkeit, Hörensagen, reden ohne Wissen] }
+- { ayah: 19, subjects: [Skandale verbreiten, Unmoral öffentlich machen, andere bloßstellen, Schamlosigkeit fördern] }
+- { ayah: 21, subjects: [Fußstapfen des Satans, schrittweise zur Sünde verführt, Tricks des Teufels, Läuterung durch Allahs Gnade] }
+- { ayah: 22, subjects: [verzeihen damit Allah verzeiht, Verwandten vergeben, Groll loslassen, ich wurde von Angehörigen verletzt, weiter helfen trotz Kränkung, Abu Bakr, nicht nachtragend sein] }
+- { ayah: 26, subjects: [gute Frauen für gute Männer, Partnerwahl, der passende Ehepartner, Wer passt zu mir, Unschuld von Aischa] }
+- { ayah: 27, subjects: [anklopfen, um Erlaubnis bitten vor dem Eintreten, Privatsphäre, Benehmen beim Besuch, Bewohner grüßen, fremde Wohnung betreten] }
+- { ayah: 30, subjects: [Blick senken, Keuschheit der Männer, Darf man Frauen anschauen, Augen hüten, Pornografie meiden, lüsterne Blicke, Schamhaftigkeit] }
+- { ayah: 31, subjects: [Kopftuch, Hijab, Hidschab, Khimar, Başörtüsü, Tesettür, Kleidung der Frau, Müssen Frauen ihre Haare bedecken, Mahram, Vor wem darf man das Kopftuch ablegen, Aura, Schmuck und Reize zeigen, Verschleierung] }
+- { ayah: 32, subjects: [heiraten, Ledige verheiraten, Heirat trotz Armut, ich kann mir die Hochzeit nicht leisten, Nikah, Ehe bringt Versorgung, Singles] }
+- { ayah: 33, subjects: [keusch bleiben bis zur Ehe, ich kann noch nicht heiraten, Enthaltsamkeit, Freikauf von Sklaven, Sklaverei, Verbot der Zwangsprostitution] }
+- { ayah: 35, subjects: [Lichtvers, Ayat an-Nur, Allah ist das Licht der Himmel und der Erde, Licht über Licht, Nur ala nur, Gleichnis von Nische und Lampe, gesegneter Olivenbaum, göttliches Licht] }
+- { ayah: 36, subjects: [Moscheen, Häuser Allahs, Dhikr in der Moschee, Cami] }
+- { ayah: 37, subjects: [Arbeit und Gebet vereinbaren, Geschäft lenkt nicht von Allah ab, Beruf und Glaube, Prioritäten setzen] }
+- { ayah: 39, subjects: [Fata Morgana, Gleichnis von der Luftspiegelung, Taten ohne Glauben, Trugbild in der Wüste] }
+- { ayah: 40, subjects: [Dunkelheit der Tiefsee, Wellen über Wellen, Ozean, Gleichnis von den Finsternissen, ohne Allahs Licht] }
+- { ayah: 41, subjects: [Vögel preisen Allah, Beten Tiere, jedes Geschöpf kennt sein Gebet, Tasbih der Schöpfung] }
+- { ayah: 43, subjects: [Wolkenbildung, Hagel, Gewitter und Blitz, Wie entsteht Regen, Wetter] }
+- { ayah: 45, subjects: [Tiere aus Wasser erschaffen, Artenvielfalt, Kriechtiere und Vierbeiner, Entstehung der Lebewesen] }
+- { ayah: 51, subjects: [wir hören und gehorchen, Samina wa atana, Urteil des Propheten annehmen, Gehorsam der Gläubigen] }
+- { ayah: 55, subjects: [Sicherheit nach der Angst, Versprechen an die Gläubigen, Statthalter auf Erden, Chilafa, Festigung der Religion] }
