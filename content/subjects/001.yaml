@@ -1,0 +1,5 @@
+- { ayah: 1, subjects: [Basmala, Bismillah, Besmele, Bismillahirrahmanirrahim, im Namen Gottes des Gnädigen des Barmherzigen, etwas mit Allahs Namen beginnen, Fatiha] }
+- { ayah: 2, subjects: [Alhamdulillah, Elhamdülillah, Gott loben, Gott sei Dank, Lobpreis, alles Lob gebührt Allah, Herr der Welten, Hamd] }
+- { ayah: 4, subjects: [Tag des Gerichts, Jüngstes Gericht, Wer richtet am Jüngsten Tag, Maliki yaumid din] }
+- { ayah: 5, subjects: [nur Allah anbeten, Allah um Hilfe bitten, Anbetung, Gottesdienst, Ibada, ich brauche Allahs Hilfe, Iyyaka nabudu] }
+- { ayah: 6, subjects: [gerader Weg, Bitte um Rechtleitung, führe uns den rechten Weg, Sirat al-Mustaqim, Hidaya, Orientierung, ich suche den richtigen Weg] }

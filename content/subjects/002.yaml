@@ -1,0 +1,116 @@
+- { ayah: 1, subjects: [Buchstaben am Anfang der Suren, geheimnisvolle Buchstaben, Muqattaat, Elif Lam Mim] }
+- { ayah: 2, subjects: [Buch ohne Zweifel, Koran als Rechtleitung, Was ist der Koran, Für wen ist der Koran, Wegweiser, heiliges Buch] }
+- { ayah: 3, subjects: [Glaube an das Unsichtbare, Ghaib, Merkmale der Gottesfürchtigen, glauben ohne zu sehen, beten und spenden] }
+- { ayah: 7, subjects: [versiegelte Herzen, verschlossenes Herz, Verstockung, blind und taub für die Wahrheit] }
+- { ayah: 8, subjects: [Heuchler, Heuchelei, Glauben vortäuschen, Lippenbekenntnis, Munafiq, Münafik] }
+- { ayah: 10, subjects: [Krankheit im Herzen, krankes Herz der Heuchler, Strafe für Lügen, Nifaq] }
+- { ayah: 23, subjects: [Herausforderung des Korans, bringt eine Sure gleicher Art, Unnachahmlichkeit, Zweifel am Koran, Ist der Koran von Gott] }
+- { ayah: 25, subjects: [Früchte im Paradies, Gärten mit Bächen, Ehepartner im Paradies, Wie sieht das Paradies aus, Dschanna, Cennet] }
+- { ayah: 26, subjects: [Gleichnis der Mücke, Moskito, Insekten, Warum gibt es Gleichnisse im Koran] }
+- { ayah: 30, subjects: [Mensch als Statthalter, Khalifa, Stellvertreter auf Erden, Erschaffung Adams, Frage der Engel, Aufgabe des Menschen, Verantwortung für die Erde, Ich weiß was ihr nicht wisst] }
+- { ayah: 31, subjects: [Adam lernt die Namen, Ursprung der Sprache, Wissen des Menschen, erster Mensch] }
+- { ayah: 34, subjects: [Engel werfen sich vor Adam nieder, Iblis weigert sich, Hochmut des Teufels, Ungehorsam Satans] }
+- { ayah: 35, subjects: [Adam und Eva, Hawwa, verbotener Baum, verbotene Frucht, Adam im Paradies, Garten Eden] }
+- { ayah: 36, subjects: [Vertreibung aus dem Paradies, Sündenfall, Satan verführt Adam und Eva, Wie kam der Mensch auf die Erde] }
+- { ayah: 37, subjects: [Reue Adams, Allah vergibt Adam, Gibt es eine Erbsünde, erste Tauba] }
+- { ayah: 42, subjects: [Wahrheit verschweigen, Wahrheit und Lüge vermischen, Tatsachen verdrehen, Halbwahrheiten, vertuschen] }
+- { ayah: 43, subjects: [Gebet und Zakat, Gebet in der Gemeinschaft, Pflicht zum Gebet, Ruku, Dschamaa, Namaz] }
+- { ayah: 44, subjects: [Doppelmoral, Wasser predigen und Wein trinken, andere belehren, Scheinheiligkeit, Vorbild sein] }
+- { ayah: 45, subjects: [Hilfe in Geduld und Gebet, Demut im Gebet, das Beten fällt mir schwer, Kraft schöpfen, Sabr, Khuschu] }
+- { ayah: 50, subjects: [Teilung des Meeres, Moses teilt das Meer, Auszug aus Ägypten, Exodus, Rettung der Israeliten, Leute des Pharao ertrinken] }
+- { ayah: 57, subjects: [Manna und Wachteln, Speise in der Wüste, Wolke als Schatten, Versorgung der Israeliten] }
+- { ayah: 60, subjects: [Moses schlägt den Felsen, zwölf Quellen, Wasser aus dem Stein, Stab des Musa] }
+- { ayah: 62, subjects: [Juden Christen und Sabier, Kommen Christen und Juden ins Paradies, Andersgläubige, andere Religionen, Lohn für Glauben und gute Taten, Nichtmuslime im Jenseits] }
+- { ayah: 65, subjects: [Sabbat gebrochen, in Affen verwandelt, Schabbat, Strafe der Sabbatbrecher] }
+- { ayah: 67, subjects: [Geschichte von der Kuh, Moses und die Kuh, Kuh schlachten, Woher hat die Sure Baqara ihren Namen] }
+- { ayah: 74, subjects: [hartes Herz, Herz aus Stein, Hartherzigkeit, Gefühlskälte, abstumpfen] }
+- { ayah: 79, subjects: [Verfälschung der Schrift, Tahrif, Wurden frühere Schriften verändert, eigene Worte als Gottes Wort ausgeben] }
+- { ayah: 83, subjects: [freundlich mit Menschen reden, gute Worte, Höflichkeit, Güte zu Eltern und Verwandten, Bund mit den Kindern Israels] }
+- { ayah: 97, subjects: [Engel Gabriel, Dschibril, Cebrail, Wer überbrachte den Koran, Engel der Offenbarung] }
+- { ayah: 98, subjects: [Gabriel und Michael, Mikail, Erzengel, Namen der Engel] }
+- { ayah: 102, subjects: [Zauberei, schwarze Magie, Sihr, Büyü, Hexerei, Harut und Marut, Salomo und die Teufel, Kann Magie schaden, Zauber trennt Eheleute, Babylon] }
+- { ayah: 106, subjects: [Abrogation, Naskh, aufgehobene Verse, Kann ein Vers einen anderen ersetzen] }
+- { ayah: 114, subjects: [Moscheen zerstören, Angriff auf Gotteshäuser, Menschen am Beten hindern, Gebetsverbot] }
+- { ayah: 115, subjects: [Allah gehört Osten und Westen, Gottes ist der Orient und der Okzident, Allahs Angesicht, Wo ist Gott, wohin ihr euch auch wendet] }
+- { ayah: 117, subjects: [sei und es ist, Kun fayakun, Schöpfung aus dem Nichts, Allmacht, Schöpferwort] }
+- { ayah: 125, subjects: [Maqam Ibrahim, Tawaf, Kaaba umrunden, Haus Allahs, Stätte Abrahams] }
+- { ayah: 127, subjects: [Bau der Kaaba, Wer hat die Kaaba gebaut, Abraham und Ismael, Dua um Annahme der Taten, Rabbana taqabbal minna] }
+- { ayah: 136, subjects: [Glaube an alle Propheten, kein Unterschied zwischen den Propheten, Abraham Moses und Jesus, frühere Offenbarungen, abrahamitische Religionen] }
+- { ayah: 143, subjects: [Gemeinschaft der Mitte, Mittelweg, Umma, Mäßigung statt Extreme, Ausgewogenheit, Wasatiyya, Änderung der Gebetsrichtung] }
+- { ayah: 144, subjects: [Gebetsrichtung, Qibla, Kible, Warum beten Muslime Richtung Mekka, zur Kaaba wenden, Masdschid al-Haram] }
+- { ayah: 148, subjects: [im Guten wetteifern, Wettstreit um gute Taten, Ziel im Leben, Ehrgeiz zum Guten] }
+- { ayah: 152, subjects: [an Allah denken, Dhikr, Zikir, gedenkt Meiner so gedenke Ich eurer, Dankbarkeit, Schukr, Denkt Allah an mich, Gottesgedenken] }
+- { ayah: 153, subjects: [Geduld, Sabr, Sabir, Allah ist mit den Geduldigen, Hilfe durch Geduld und Gebet, durchhalten, ich mache eine schwere Zeit durch, ich brauche Kraft, Ausdauer] }
+- { ayah: 154, subjects: [Märtyrer leben, Schahid, Gefallene auf Allahs Weg, Sind Märtyrer tot] }
+- { ayah: 155, subjects: [Prüfungen im Leben, Warum lässt Allah Leid zu, Warum prüft Allah uns, Verlust, Schicksalsschlag, Angst Hunger und Armut, Imtihan, ich habe viel verloren, frohe Botschaft für die Geduldigen] }
+- { ayah: 156, subjects: [Inna lillahi wa inna ilaihi radschiun, wir gehören Allah und kehren zu Ihm zurück, Trauer, Todesfall, Beileid, Was sagt man wenn jemand stirbt, ich habe einen geliebten Menschen verloren, meine Mutter oder mein Vater ist gestorben, mein Kind ist gestorben, Trost im Unglück, Istirdscha] }
+- { ayah: 158, subjects: [Safa und Marwa, Sai, Lauf zwischen den Hügeln, Riten von Hadsch und Umra] }
+- { ayah: 163, subjects: [ein einziger Gott, Monotheismus, Tauhid, Einheit Gottes, kein Gott außer Ihm] }
+- { ayah: 164, subjects: [Zeichen in der Natur, Gottesbeweis, Woran erkennt man dass es Gott gibt, Wind Wolken und Regen, Wechsel von Tag und Nacht, Schöpfung, Verstand benutzen] }
+- { ayah: 165, subjects: [Liebe zu Allah, Gottesliebe, etwas so sehr lieben wie Gott, Idole vergöttern] }
+- { ayah: 168, subjects: [halal und tayyib, erlaubtes und gutes Essen, gesunde Ernährung, Fußstapfen des Satans] }
+- { ayah: 170, subjects: [blinde Nachahmung, Tradition der Vorfahren, Taqlid, Kultur oder Religion, Bräuche hinterfragen] }
+- { ayah: 173, subjects: [Schweinefleisch, Ist Schwein haram, verbotene Speisen, Blut und Aas, Speisegebote, Ausnahme in der Notlage, Was dürfen Muslime nicht essen] }
+- { ayah: 177, subjects: [wahre Frömmigkeit, Birr, Was macht einen guten Muslim aus, Glaubensgrundsätze, Nächstenliebe, Armen und Bettlern helfen, Sklaven befreien, Versprechen halten, guter Mensch sein] }
+- { ayah: 178, subjects: [Vergeltung bei Mord, Qisas, Blutgeld, Blutrache, Todesstrafe, dem Täter die Strafe erlassen] }
+- { ayah: 180, subjects: [Testament, letzter Wille, Vermächtnis, Wasiyya, Nachlass regeln] }
+- { ayah: 183, subjects: [Fasten, Fastenpflicht, Warum fasten Muslime, Sinn des Fastens, Saum, Siyam, Oruç, Ramadan, Taqwa durch Verzicht] }
+- { ayah: 184, subjects: [Fasten bei Krankheit, Fasten auf Reisen, Fastentage nachholen, Fidya, Wer muss nicht fasten, Arme speisen als Ersatz] }
+- { ayah: 185, subjects: [Ramadan, Ramazan, Fastenmonat, In welchem Monat wurde der Koran offenbart, Allah will es euch leicht machen, Erleichterung in der Religion, Fasten nachholen, Takbir am Ende des Fastens] }
+- { ayah: 186, subjects: [Allah ist nah, Bittgebet, Dua, Hört Allah mich, Werden meine Gebete erhört, Gott antwortet dem Rufenden, Nähe Gottes, ich fühle mich allein, ich fühle mich fern von Allah, mit Gott sprechen, Gebetserhörung] }
+- { ayah: 187, subjects: [Suhur und Iftar, Von wann bis wann wird gefastet, Fastenbrechen, Sahur, Sex in den Nächten des Ramadan, Eheleute sind einander ein Gewand, Geborgenheit in der Ehe, Itikaf, weißer und schwarzer Faden] }
+- { ayah: 188, subjects: [Bestechung, Korruption, Schmiergeld, fremdes Eigentum an sich bringen, Betrug, unrechtmäßige Bereicherung] }
+- { ayah: 189, subjects: [Neumond, Mondsichel, Hilal, Mondkalender, Zeit der Pilgerfahrt bestimmen] }
+- { ayah: 190, subjects: [Verteidigung, Notwehr, Wann ist Krieg erlaubt, Dschihad, Verbot des Angriffskriegs, Regeln im Krieg, Grenzen der Gewalt] }
+- { ayah: 191, subjects: [tötet sie wo ihr sie findet, Verfolgung ist schlimmer als Töten, Fitna, Kampf gegen Vertreiber, Gewalt im Koran] }
+- { ayah: 195, subjects: [auf Allahs Weg spenden, Gutes tun, Ihsan, Allah liebt die Wohltäter] }
+- { ayah: 196, subjects: [Hadsch und Umra, Umre, Pilgerfahrt vollziehen, Haare scheren, Opfertier der Pilger, Tamattu] }
+- { ayah: 197, subjects: [Verhalten beim Hadsch, Verbote im Ihram, Monate der Pilgerfahrt, der beste Proviant ist Gottesfurcht] }
+- { ayah: 198, subjects: [Arafat, Muzdalifa, Stationen des Hadsch, Handel während der Pilgerfahrt] }
+- { ayah: 201, subjects: [Rabbana atina, Dua um Gutes im Diesseits und Jenseits, Bittgebet für Glück und Wohlergehen, Dunya und Akhira, Schutz vor dem Feuer] }
+- { ayah: 205, subjects: [Umweltzerstörung, Ernte vernichten, Unheil auf der Erde, Fasad, Natur zerstören] }
+- { ayah: 214, subjects: [Wann kommt Allahs Hilfe, Allahs Hilfe ist nahe, kein Paradies ohne Prüfung, Not durchstehen, ich warte schon lange auf Hilfe] }
+- { ayah: 215, subjects: [Wem soll man spenden, Eltern finanziell unterstützen, Spenden an Verwandte, Empfänger der Sadaqa] }
+- { ayah: 216, subjects: [vielleicht hasst ihr etwas und es ist gut für euch, vielleicht liebt ihr etwas und es ist schlecht für euch, Allah weiß und ihr wisst nicht, das Gute im Unerwünschten, unerfüllte Wünsche, Allah weiß was das Beste ist, Khair, Pflicht zum Kampf] }
+- { ayah: 217, subjects: [Kampf im heiligen Monat, Abfall vom Glauben, Apostasie, Ridda, den Islam verlassen] }
+- { ayah: 219, subjects: [Alkohol, Wein, Glücksspiel, Warum ist Alkohol verboten, Schaden größer als Nutzen, Khamr, Wie viel soll man spenden] }
+- { ayah: 221, subjects: [Ehe mit Götzendienern, Nichtmuslime heiraten, Darf eine Muslima einen Nichtmuslim heiraten, Partnerwahl, Glaube des Ehepartners] }
+- { ayah: 222, subjects: [Menstruation, Periode, Regelblutung, Haid, Sex während der Periode, Reinheit und Sauberkeit, Allah liebt die Reumütigen] }
+- { ayah: 223, subjects: [Sexualität in der Ehe, Geschlechtsverkehr, Intimität, Frauen als Acker, Saatfeld] }
+- { ayah: 225, subjects: [unbedachter Schwur, wallah sagen, aus Gewohnheit schwören, die Absicht zählt] }
+- { ayah: 228, subjects: [Wartezeit nach der Scheidung, Idda, Iddet, Rechte der Ehefrau, gegenseitige Rechte und Pflichten, Frauenrechte] }
+- { ayah: 229, subjects: [Scheidung, Talaq, Khul, Wie oft darf man sich scheiden lassen, Darf eine Frau sich scheiden lassen, Trennung im Guten, Ehe beenden] }
+- { ayah: 230, subjects: [dritte Scheidung, dreifacher Talaq, unwiderrufliche Scheidung, Exfrau wieder heiraten] }
+- { ayah: 231, subjects: [fair bleiben bei der Scheidung, Ehefrau nicht schikanieren, Frau in der Ehe festhalten, Rosenkrieg] }
+- { ayah: 232, subjects: [Wiederheirat nach der Scheidung, Familie verhindert die Heirat, geschiedene Frau entscheidet, zum Exmann zurückkehren] }
+- { ayah: 233, subjects: [Stillen, Wie lange soll man stillen, Stillzeit von zwei Jahren, Muttermilch für das Baby, Abstillen, Kindesunterhalt, Pflichten des Vaters, Amme, Kinder nach der Trennung] }
+- { ayah: 234, subjects: [Witwe, Wartezeit nach dem Tod des Ehemanns, Trauerzeit, vier Monate und zehn Tage, Darf eine Witwe wieder heiraten] }
+- { ayah: 235, subjects: [Heiratsantrag, Verlobung, um eine Witwe werben, heimliches Eheversprechen in der Wartezeit] }
+- { ayah: 238, subjects: [Gebete einhalten, regelmäßig beten, das mittlere Gebet, Nachmittagsgebet, Asr, Salah, Namaz, Pflichtgebet] }
+- { ayah: 241, subjects: [Unterhalt für Geschiedene, Abfindung, Versorgung der Exfrau, Ansprüche nach der Scheidung] }
+- { ayah: 245, subjects: [Allah ein schönes Darlehen geben, Qard Hasan, Spende wird vervielfacht, Großzügigkeit] }
+- { ayah: 247, subjects: [König Saul, Talut, Eignung zur Führung, Wissen zählt mehr als Reichtum] }
+- { ayah: 249, subjects: [Talut und die Prüfung am Fluss, kleine Schar besiegt große Schar, in der Unterzahl, Heer des Saul] }
+- { ayah: 250, subjects: [Dua um Geduld und Standhaftigkeit, Rabbana afrigh alaina sabran, festige unsere Schritte, Bitte um Sieg] }
+- { ayah: 251, subjects: [David und Goliath, Dawud und Dschalut, Davut, David wird König] }
+- { ayah: 255, subjects: [Thronvers, Ayat al-Kursi, Ayatul Kursi, Ayetel Kürsi, Schutzvers, Wer ist Allah, Gott schläft nicht, Allmacht und Allwissen, der Lebendige und Beständige, Schutz vor dem Schlafen, ich suche Schutz, Fürsprache, Größe Gottes] }
+- { ayah: 256, subjects: [kein Zwang in der Religion, Religionsfreiheit, Glaubensfreiheit, Toleranz, Darf man jemanden zum Islam zwingen, Zwangsbekehrung, La ikraha fid din, freiwillig glauben, fester Halt, Taghut] }
+- { ayah: 257, subjects: [aus der Dunkelheit ins Licht, Allah als Beschützer der Gläubigen, Wali, Gott als Freund] }
+- { ayah: 258, subjects: [Abraham und Nimrod, Streitgespräch mit dem König, lass die Sonne im Westen aufgehen, Ibrahim argumentiert für Gott] }
+- { ayah: 259, subjects: [hundert Jahre tot, der Mann und sein Esel, Uzair, zerstörte Stadt, Beweis der Auferstehung] }
+- { ayah: 260, subjects: [Abraham und die vier Vögel, Wie macht Allah Tote lebendig, Gewissheit im Glauben, Darf man im Glauben Fragen stellen, ich habe Glaubenszweifel] }
+- { ayah: 261, subjects: [Lohn für Spenden, Korn mit sieben Ähren, siebenhundertfache Belohnung, Sadaqa, Sadaka, Infaq, Wohltätigkeit] }
+- { ayah: 263, subjects: [freundliches Wort ist besser als Almosen, Bedürftige nicht kränken, Freundlichkeit, taktvoll helfen] }
+- { ayah: 264, subjects: [Wohltaten vorhalten, mit Spenden angeben, Riya, Zurschaustellung, wertlose Almosen] }
+- { ayah: 267, subjects: [das Gute spenden, nichts Minderwertiges verschenken, vom Einkommen abgeben, Was soll man spenden] }
+- { ayah: 268, subjects: [Angst vor Armut, Satan droht mit Armut, Macht Spenden arm, ich habe Angst um mein Geld] }
+- { ayah: 269, subjects: [Weisheit, Hikma, Einsicht als Gabe Allahs, weise werden, Klugheit] }
+- { ayah: 271, subjects: [heimlich spenden, anonym helfen, öffentlich oder verborgen geben, Almosen tilgen Sünden] }
+- { ayah: 273, subjects: [verschämte Armut, Betteln, Bedürftige erkennen, Arme die nicht bitten] }
+- { ayah: 275, subjects: [Zinsen, Zinsverbot, Riba, Faiz, Wucher, Sind Zinsen haram, Kredit mit Zinsen, Bankzinsen, Handel ist erlaubt] }
+- { ayah: 278, subjects: [auf Zinsen verzichten, Zinsgeschäfte beenden, Riba aufgeben, ausstehende Zinsforderung] }
+- { ayah: 280, subjects: [Schulden erlassen, Zahlungsaufschub, Schuldner in Not, Stundung, Überschuldung, ich kann meine Schulden nicht bezahlen] }
+- { ayah: 282, subjects: [Schulden aufschreiben, schriftlicher Vertrag, Geld leihen, Darlehen, Schuldschein, zwei Zeugen, Zeugenaussage der Frau, längster Vers im Koran] }
+- { ayah: 283, subjects: [Pfand, Sicherheit für ein Darlehen, Anvertrautes zurückgeben, Zeugenaussage verweigern] }
+- { ayah: 285, subjects: [Amana r-Rasul, Amenerrasulü, die letzten zwei Verse der Baqara, Woran glauben Muslime, Säulen des Iman, Glaube an Engel Bücher und Gesandte, wir hören und gehorchen] }
+- { ayah: 286, subjects: [Allah belastet keine Seele über ihr Vermögen, Gott gibt niemandem mehr als er tragen kann, Überforderung, ich bin überfordert, mir wird alles zu viel, ich bin erschöpft, Stress, schwere Last, Belastung, Dua um Erleichterung, aus Versehen einen Fehler machen, La yukallifullahu nafsan] }

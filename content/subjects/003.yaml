@@ -1,0 +1,57 @@
+- { ayah: 3, subjects: [Tora und Evangelium, Koran bestätigt frühere Schriften, Bibel und Koran, heilige Bücher] }
+- { ayah: 6, subjects: [Gestaltung im Mutterleib, Allah formt den Menschen, Aussehen, ungeborenes Kind] }
+- { ayah: 7, subjects: [eindeutige und mehrdeutige Verse, Muhkam und Mutaschabih, Auslegung des Korans, Interpretation, Verse missbrauchen, Tawil] }
+- { ayah: 8, subjects: [Dua um festen Glauben, lass unsere Herzen nicht abweichen, Rabbana la tuzigh qulubana, ich habe Angst meinen Glauben zu verlieren, mein Iman ist schwach] }
+- { ayah: 14, subjects: [weltliche Begierden, Luxus, Statussymbole, Materialismus, Liebe zu Geld und Gold, Verlockungen der Dunya] }
+- { ayah: 17, subjects: [vor der Morgendämmerung um Vergebung bitten, Istighfar in der Nacht, Zeit des Sahar, Tugenden der Gläubigen] }
+- { ayah: 18, subjects: [kein Gott außer Allah, Schahada, Glaubenszeugnis, Rang der Gelehrten, Tauhid] }
+- { ayah: 19, subjects: [die Religion bei Allah ist der Islam, wahre Religion, Was ist Islam, Hingabe an Gott] }
+- { ayah: 26, subjects: [Allah gibt und nimmt die Macht, Malik al-Mulk, Ehre und Erniedrigung, Aufstieg und Fall von Herrschern, alles Gute liegt in Allahs Hand] }
+- { ayah: 28, subjects: [Bündnis mit Ungläubigen, Loyalität, Taqiyya, sich bei Gefahr schützen] }
+- { ayah: 31, subjects: [Allah lieben, dem Propheten folgen, Sunna, Wie gewinne ich Allahs Liebe, Liebt Allah mich] }
+- { ayah: 36, subjects: [Geburt Marias, Mutter von Maryam, Dua zum Schutz des Kindes, Neugeborenes vor Satan schützen, Frau Imrans] }
+- { ayah: 37, subjects: [Maria im Tempel, Zacharias betreut Maryam, Mihrab, Kindheit Marias, Versorgung ohne Maß] }
+- { ayah: 38, subjects: [Kinderwunsch, Dua für Nachwuchs, Gebet des Zacharias, Zakariyya, ich wünsche mir ein Kind, rechtschaffene Kinder] }
+- { ayah: 39, subjects: [Johannes der Täufer, Yahya, Engel verkünden Zacharias einen Sohn, erhörtes Gebet] }
+- { ayah: 42, subjects: [Maria, Maryam, Meryem, auserwählte Frau, Mutter Jesu, Stellung Marias im Islam] }
+- { ayah: 45, subjects: [Verkündigung an Maria, Jesus der Messias, Isa, Wort Gottes, Wer ist Jesus im Islam, Christus] }
+- { ayah: 47, subjects: [Jungfrauengeburt, Jungfrau Maria, Hatte Jesus einen Vater, Empfängnis Jesu] }
+- { ayah: 49, subjects: [Wunder Jesu, Jesus heilt Blinde und Aussätzige, Isa erweckt Tote, Vogel aus Lehm, Welche Wunder tat Jesus] }
+- { ayah: 52, subjects: [Jünger Jesu, Apostel, Hawariyyun, Helfer Allahs] }
+- { ayah: 54, subjects: [Allah ist der beste Planer, sie planen und Allah plant, Verschwörung gegen Jesus, List der Gegner] }
+- { ayah: 55, subjects: [Himmelfahrt Jesu, Isa wird zu Allah erhoben, Ist Jesus gestorben, Anhänger Jesu] }
+- { ayah: 59, subjects: [Jesus ist wie Adam, Isa ist ein Geschöpf, ohne Vater erschaffen, Ist Jesus göttlich] }
+- { ayah: 64, subjects: [interreligiöser Dialog, gemeinsames Wort, Leute der Schrift, Ahl al-Kitab, Gemeinsamkeiten mit Juden und Christen] }
+- { ayah: 67, subjects: [Abraham war weder Jude noch Christ, Hanif, Religion Ibrahims, War Abraham Muslim] }
+- { ayah: 85, subjects: [andere Religion als der Islam, Welche Religion nimmt Allah an, Ist der Islam der einzige Weg, Wahrheitsanspruch] }
+- { ayah: 92, subjects: [spenden was man liebt, Liebgewonnenes hergeben, Opferbereitschaft, teilen, Freigebigkeit] }
+- { ayah: 96, subjects: [Kaaba, Mekka, Bakka, erstes Gotteshaus, älteste Moschee] }
+- { ayah: 97, subjects: [Pflicht zur Pilgerfahrt, Hadsch, Hajj, Hac, Wer muss nach Mekka pilgern, fünfte Säule des Islam] }
+- { ayah: 102, subjects: [Gottesfurcht, Taqwa, als Muslim sterben, Gottesbewusstsein, Ehrfurcht vor Allah] }
+- { ayah: 103, subjects: [am Seil Allahs festhalten, Einheit der Muslime, Zusammenhalt, spaltet euch nicht, Brüderlichkeit, Umma, aus Feinden werden Brüder, Gemeinschaft] }
+- { ayah: 104, subjects: [das Gute gebieten und das Schlechte verbieten, Amr bil Maruf, zum Guten aufrufen, Zivilcourage, gesellschaftliches Engagement] }
+- { ayah: 110, subjects: [beste Gemeinschaft, Aufgabe der Umma, Ümmet, das Rechte gebieten] }
+- { ayah: 113, subjects: [sie sind nicht alle gleich, aufrechte Leute der Schrift, fromme Juden und Christen, nicht verallgemeinern] }
+- { ayah: 123, subjects: [Schlacht von Badr, Bedir, Sieg trotz Unterlegenheit, Allahs Hilfe im Kampf] }
+- { ayah: 130, subjects: [Zinseszins, Wucherzinsen, Riba, Schulden durch Zins vervielfachen] }
+- { ayah: 133, subjects: [eilt zur Vergebung, Paradies so weit wie Himmel und Erde, Wie groß ist das Paradies, Reue nicht aufschieben] }
+- { ayah: 134, subjects: [Wut beherrschen, Zorn unterdrücken, Ärger hinunterschlucken, ich bin wütend, anderen verzeihen, Beherrschung, Aggression zügeln, in guten und schlechten Zeiten spenden] }
+- { ayah: 135, subjects: [nach einer Sünde um Vergebung bitten, ich habe gesündigt, schlechtes Gewissen, Istighfar, Wer vergibt Sünden außer Allah, nicht in der Sünde verharren] }
+- { ayah: 139, subjects: [seid nicht schwach und nicht traurig, nicht aufgeben, Mut machen, Rückschlag, ich habe versagt, ich bin niedergeschlagen, Zuversicht nach einer Niederlage, Motivation] }
+- { ayah: 140, subjects: [gute und schlechte Tage wechseln, Sieg und Niederlage, Höhen und Tiefen, Wunden von Uhud] }
+- { ayah: 144, subjects: [Muhammad ist nur ein Gesandter, Tod des Propheten, Mohammed ist sterblich, Glaube hängt nicht an Personen] }
+- { ayah: 145, subjects: [Todeszeitpunkt ist bestimmt, Adschal, Ecel, niemand stirbt ohne Allahs Erlaubnis, Lebensdauer] }
+- { ayah: 152, subjects: [Schlacht von Uhud, Ungehorsam der Bogenschützen, Grund der Niederlage, Streit im Heer] }
+- { ayah: 159, subjects: [Milde des Propheten, Sanftmut, Beratung, Schura, gute Führung, Gottvertrauen, Tawakkul, ich muss eine Entscheidung treffen, Mitbestimmung, nicht grob sein] }
+- { ayah: 160, subjects: [wenn Allah euch hilft kann euch keiner besiegen, Allahs Beistand, auf Allah vertrauen, Sieg kommt von Gott] }
+- { ayah: 161, subjects: [Veruntreuung, Unterschlagung, Ghulul, gemeinsames Gut beiseiteschaffen] }
+- { ayah: 169, subjects: [Märtyrer, Schahid, Şehit, Gefallene leben bei ihrem Herrn, Was geschieht mit Märtyrern] }
+- { ayah: 173, subjects: [Hasbunallahu wa nimal wakil, Hasbünallah, Allah genügt uns, der beste Beschützer, Gottvertrauen bei Bedrohung, Mut trotz Einschüchterung, Angst vor Menschen überwinden] }
+- { ayah: 180, subjects: [Geiz, geizig sein, Strafe für Geizige, Reichtum nicht teilen, Zakat verweigern] }
+- { ayah: 185, subjects: [jede Seele wird den Tod kosten, jeder muss sterben, Tod, Sterblichkeit, Vergänglichkeit, Was ist wahrer Erfolg, das Leben ist trügerischer Genuss, Kullu nafsin dhaiqatul maut, Was kommt nach dem Tod] }
+- { ayah: 186, subjects: [Beleidigungen ertragen, Anfeindung wegen des Glaubens, Islamfeindlichkeit, ich werde wegen meiner Religion beleidigt, Prüfung an Besitz und Leben] }
+- { ayah: 190, subjects: [Zeichen für Verständige, Schöpfung von Himmel und Erde, Universum, Glaube und Vernunft, Wechsel von Tag und Nacht] }
+- { ayah: 191, subjects: [über die Schöpfung nachdenken, Tafakkur, Dhikr im Stehen Sitzen und Liegen, nichts ist umsonst erschaffen, Staunen über die Natur, Besinnung] }
+- { ayah: 193, subjects: [Dua um ein gutes Ende, mit den Frommen sterben, Bitte um Tilgung der Sünden, dem Ruf zum Glauben folgen] }
+- { ayah: 195, subjects: [keine Tat geht verloren, gleicher Lohn für Mann und Frau, Gleichwertigkeit der Geschlechter, Lohn der Vertriebenen, Verfolgung um des Glaubens willen] }
+- { ayah: 200, subjects: [Geduld und Ausdauer, standhaft bleiben, Durchhaltevermögen, Wachsamkeit, Ribat] }

@@ -1,0 +1,67 @@
+- { ayah: 1, subjects: [aus einer einzigen Seele erschaffen, Ursprung der Menschheit, Erschaffung von Mann und Frau, Adam und Eva, Verwandtschaft pflegen, Familienbande, Silat ar-Rahim] }
+- { ayah: 2, subjects: [Vermögen der Waisen, Waisenkinder gerecht behandeln, Pflichten des Vormunds, Yatim] }
+- { ayah: 3, subjects: [Polygamie, Mehrehe, vier Frauen, Zweitfrau, Wie viele Frauen darf ein Mann heiraten, Vielehe, Monogamie, mehrere Ehefrauen gerecht behandeln] }
+- { ayah: 4, subjects: [Brautgabe, Mahr, Mehir, Morgengabe, Brautgeld, Geschenk an die Braut zur Hochzeit] }
+- { ayah: 6, subjects: [Mündigkeit, Heiratsalter, geistige Reife, Vormundschaft, Vermögen von Waisen verwalten] }
+- { ayah: 7, subjects: [Erbrecht der Frau, Dürfen Frauen erben, Pflichtteil, Erbe für Männer und Frauen] }
+- { ayah: 10, subjects: [Waisen betrügen, Besitz der Waisen veruntreuen, Ausbeutung von Waisenkindern, Feuer im Bauch] }
+- { ayah: 11, subjects: [Erbe, Erbrecht, Erbschaft aufteilen, Erbteil von Sohn und Tochter, Wie viel erbt eine Tochter, Anteil der Eltern, Miras, Faraid] }
+- { ayah: 12, subjects: [Erbteil der Ehefrau, Erbteil des Ehemanns, Was erbt eine Witwe, Erbe der Halbgeschwister] }
+- { ayah: 17, subjects: [Wann wird Reue angenommen, rechtzeitig bereuen, Tauba, Sünde aus Unwissenheit] }
+- { ayah: 18, subjects: [Reue auf dem Sterbebett, Wann ist es für Reue zu spät, Umkehr aufschieben, Tauba im letzten Moment] }
+- { ayah: 19, subjects: [Ehefrau gut behandeln, Zwangsheirat, Zwangsehe, Frauen nicht unter Druck setzen, Wie soll ein Mann seine Frau behandeln, Respekt in der Ehe, Frauenrechte, ich liebe meine Frau nicht mehr] }
+- { ayah: 23, subjects: [Wen darf man nicht heiraten, Eheverbote, Inzest, Mahram, Milchgeschwister, Heirat unter Verwandten] }
+- { ayah: 28, subjects: [der Mensch ist schwach erschaffen, menschliche Schwäche, Allah will es leicht machen, ich fühle mich schwach] }
+- { ayah: 29, subjects: [fairer Handel, Geschäfte im Einvernehmen, ehrlich Geld verdienen, Betrug, Abzocke] }
+- { ayah: 31, subjects: [große und kleine Sünden, Kabair, schwere Sünden meiden, Tilgung kleiner Fehler] }
+- { ayah: 32, subjects: [Neid, sich mit anderen vergleichen, ich bin neidisch, anderen etwas gönnen, Zufriedenheit, eigener Verdienst der Frau, Allah um Seine Gaben bitten] }
+- { ayah: 34, subjects: [Verantwortung des Mannes, Qiwama, Darf ein Mann seine Frau schlagen, Gewalt in der Ehe, häusliche Gewalt, Rollen von Mann und Frau, Gehorsam der Ehefrau, Nuschuz, Mann als Versorger] }
+- { ayah: 35, subjects: [Ehestreit, Ehekrise, Eheprobleme, Schlichter aus beiden Familien, Mediation, Versöhnung der Eheleute, ich habe Streit mit meinem Ehepartner] }
+- { ayah: 36, subjects: [Nachbarn, gute Nachbarschaft, Wie soll man Nachbarn behandeln, Güte zu Eltern und Verwandten, Umgang mit Mitmenschen, Nächstenliebe, Reisende und Fremde, Prahlerei] }
+- { ayah: 40, subjects: [Allah tut kein Unrecht, Gewicht eines Stäubchens, gute Tat wird vervielfacht, Ist Gott gerecht] }
+- { ayah: 43, subjects: [betrunken beten, Ghusl, Ganzkörperwaschung, Dschanaba, Tayammum, Reinigung ohne Wasser, Gusül] }
+- { ayah: 48, subjects: [Schirk, Beigesellung, Welche Sünde vergibt Allah nicht, unverzeihliche Sünde, größte Sünde, Götzendienst, Vielgötterei] }
+- { ayah: 54, subjects: [Neid auf Allahs Gaben, Missgunst, Hasad, andere beneiden] }
+- { ayah: 56, subjects: [Haut verbrennt in der Hölle, Höllenqualen, Strafe im Feuer, Dschahannam] }
+- { ayah: 58, subjects: [Anvertrautes zurückgeben, Amana, Emanet, Vertrauenswürdigkeit, gerecht urteilen, Richter, Zuverlässigkeit] }
+- { ayah: 59, subjects: [Allah und dem Gesandten gehorchen, Obrigkeit, Gehorsam gegenüber der Regierung, Koran und Sunna, Meinungsverschiedenheiten klären, Autorität] }
+- { ayah: 69, subjects: [mit den Propheten im Paradies, die besten Gefährten, Lohn des Gehorsams, Wahrhaftige und Märtyrer] }
+- { ayah: 75, subjects: [Unterdrückten helfen, Einsatz für Schwache, Kampf gegen Unterdrückung, Dua der Verfolgten, Schutz von Frauen und Kindern] }
+- { ayah: 78, subjects: [der Tod erreicht euch überall, dem Tod entkommt niemand, hohe Türme und Burgen, alles kommt von Allah] }
+- { ayah: 79, subjects: [Woher kommt das Böse, Gutes kommt von Allah, Ursache von Unglück, eigene Verantwortung] }
+- { ayah: 80, subjects: [Gehorsam gegenüber dem Propheten, Autorität der Sunna, Warum dem Gesandten folgen, dem Gesandten gehorchen heißt Allah gehorchen] }
+- { ayah: 82, subjects: [über den Koran nachdenken, Tadabbur, Gibt es Widersprüche im Koran, göttlicher Ursprung des Korans] }
+- { ayah: 83, subjects: [Gerüchte verbreiten, Nachrichten ungeprüft weitergeben, Panikmache, Fachleute fragen] }
+- { ayah: 85, subjects: [ein gutes Wort einlegen, sich für andere einsetzen, Vermittlung, Fürsprache unter Menschen] }
+- { ayah: 86, subjects: [Gruß erwidern, Salam, Selam, Assalamu alaikum, Wie grüßen Muslime, Begrüßung] }
+- { ayah: 90, subjects: [Friedensangebot annehmen, Neutrale nicht angreifen, friedliche Nichtmuslime, Abkommen achten] }
+- { ayah: 92, subjects: [fahrlässige Tötung, Blutgeld, Diya, Sühne für einen tödlichen Unfall, Entschädigung der Angehörigen] }
+- { ayah: 93, subjects: [Mord, vorsätzliche Tötung eines Gläubigen, Strafe für Mörder, Hölle für Mord] }
+- { ayah: 94, subjects: [Takfir, anderen den Glauben absprechen, jemanden Kafir nennen, nicht vorschnell urteilen] }
+- { ayah: 97, subjects: [Allahs Erde ist weit, Pflicht zur Auswanderung, Unterdrückung als Ausrede, Frage der Todesengel] }
+- { ayah: 100, subjects: [Auswanderung, Hidschra, Flucht, Flüchtlinge, Migration, ich musste meine Heimat verlassen, Zuflucht in der Fremde] }
+- { ayah: 101, subjects: [Gebet auf Reisen, Gebet verkürzen, Qasr, Reisegebet, Seferi, unterwegs beten] }
+- { ayah: 102, subjects: [Gebet bei Gefahr, Furchtgebet, Salat al-Khauf, Gemeinschaftsgebet im Krieg] }
+- { ayah: 103, subjects: [feste Gebetszeiten, pünktlich beten, Ist das Gebet Pflicht, Dhikr nach dem Gebet, Namaz] }
+- { ayah: 110, subjects: [Allah vergibt dem der um Vergebung bittet, Istighfar, Astaghfirullah, ich habe etwas Schlimmes getan, Schuldgefühle, Wird Allah mir verzeihen] }
+- { ayah: 112, subjects: [Unschuldige beschuldigen, Schuld auf andere schieben, Verleumdung, falsche Anschuldigung, Sündenbock] }
+- { ayah: 114, subjects: [vertrauliche Gespräche, tuscheln, Frieden stiften, Menschen versöhnen, Streit schlichten] }
+- { ayah: 119, subjects: [Allahs Schöpfung verändern, Eingriffe in den Körper, Satan weckt falsche Wünsche, Tiere verstümmeln] }
+- { ayah: 124, subjects: [Kommen Frauen ins Paradies, Paradies für Mann und Frau, gleicher Lohn für gute Taten, Gleichheit vor Gott] }
+- { ayah: 125, subjects: [Abraham der Freund Gottes, Khalilullah, beste Religion, Hingabe an Allah] }
+- { ayah: 128, subjects: [Versöhnung ist besser, mein Mann vernachlässigt mich, Kompromiss in der Ehe, Sulh, gütliche Einigung] }
+- { ayah: 129, subjects: [Gerechtigkeit zwischen Ehefrauen, Grenzen der Mehrehe, Polygamie, eine Frau bevorzugen] }
+- { ayah: 130, subjects: [Neuanfang nach der Scheidung, Trost nach der Trennung, meine Ehe ist gescheitert, ich bin geschieden, Allah versorgt beide] }
+- { ayah: 135, subjects: [Gerechtigkeit, für Gerechtigkeit einstehen, ehrliche Zeugenaussage, Wahrheit sagen auch gegen die eigene Familie, Unparteilichkeit, Gleichheit vor dem Gesetz, Adl, Adalet] }
+- { ayah: 136, subjects: [Glaubensartikel, Säulen des Glaubens, Iman, Woran muss ein Muslim glauben, Engel Bücher Gesandte und Jüngster Tag] }
+- { ayah: 140, subjects: [Spott über den Koran, Runde von Spöttern verlassen, Was tun wenn die Religion verspottet wird, schlechte Gesellschaft] }
+- { ayah: 142, subjects: [Merkmale der Heuchler, Faulheit beim Gebet, beten um gesehen zu werden, Riya, lustlos beten] }
+- { ayah: 145, subjects: [Strafe der Heuchler, tiefste Stufe der Hölle, Munafiqun, Folgen der Heuchelei] }
+- { ayah: 148, subjects: [Schimpfwörter, fluchen und beleidigen, öffentlich schlecht reden, Darf man erlittenes Unrecht aussprechen] }
+- { ayah: 157, subjects: [Kreuzigung, Wurde Jesus gekreuzigt, Jesus starb nicht am Kreuz, Tod Jesu, Isa wurde nicht getötet, Karfreitag] }
+- { ayah: 158, subjects: [Jesus in den Himmel erhoben, Himmelfahrt, Wo ist Jesus jetzt, Erhöhung Isas] }
+- { ayah: 159, subjects: [Wiederkunft Jesu, Kommt Jesus zurück, Leute der Schrift glauben an Isa, Jesus als Zeuge] }
+- { ayah: 163, subjects: [Offenbarung an die Propheten, Wahy, Psalmen Davids, Zabur, Namen der Propheten] }
+- { ayah: 164, subjects: [Allah spricht mit Moses, Kalimullah, Wie viele Propheten gibt es, ungenannte Gesandte] }
+- { ayah: 171, subjects: [Dreifaltigkeit, Trinität, sagt nicht drei, Ist Jesus Gottes Sohn, Jesus als Gesandter und Wort Gottes, Übertreibung in der Religion, religiöser Extremismus, Christentum] }
+- { ayah: 176, subjects: [Erbe der Geschwister, Kalala, Wer erbt bei Kinderlosen, Erbteil von Bruder und Schwester] }

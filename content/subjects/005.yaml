@@ -1,0 +1,44 @@
+- { ayah: 1, subjects: [Verträge einhalten, Abmachungen erfüllen, Vertragstreue, Wort halten, erlaubtes Vieh] }
+- { ayah: 2, subjects: [einander zum Guten helfen, Zusammenarbeit, Hilfsbereitschaft, Solidarität, Beihilfe zur Sünde, Teamarbeit] }
+- { ayah: 3, subjects: [verbotenes Fleisch, Schweinefleisch, Aas und Blut, Welches Essen ist haram, Schlachtung, Speisevorschriften, heute habe Ich eure Religion vollendet, Vollkommenheit des Islam, Abschiedswallfahrt] }
+- { ayah: 4, subjects: [Jagd, Jagdhunde und Falken, Welches Essen ist halal, Allahs Namen über der Beute sprechen] }
+- { ayah: 5, subjects: [Essen von Juden und Christen, Fleisch der Leute der Schrift, koscher, Darf ein Muslim eine Christin oder Jüdin heiraten, interreligiöse Ehe, heimliche Liebschaft, Beziehung ohne Ehe] }
+- { ayah: 6, subjects: [Gebetswaschung, Wudu, Abdest, Wie wäscht man sich vor dem Gebet, rituelle Reinheit, Ghusl, Tayammum, Waschung ohne Wasser, Tahara, Hygiene] }
+- { ayah: 8, subjects: [gerecht sein trotz Hass, Gerechtigkeit gegenüber Feinden, Fairness, unvoreingenommen urteilen, Gerechtigkeit ist der Gottesfurcht näher] }
+- { ayah: 16, subjects: [Wege des Friedens, aus der Finsternis ins Licht, Koran zeigt den Weg, Allahs Wohlgefallen suchen] }
+- { ayah: 21, subjects: [Heiliges Land, gelobtes Land, Palästina, Moses und die Israeliten, Einzug nach Kanaan] }
+- { ayah: 26, subjects: [vierzig Jahre in der Wüste, Wüstenwanderung, Israeliten irren umher, verwehrtes Land] }
+- { ayah: 27, subjects: [Kain und Abel, Habil und Qabil, Söhne Adams, Neid unter Brüdern, angenommenes Opfer] }
+- { ayah: 30, subjects: [Brudermord, erster Mord, Kain erschlägt Abel, Qabil] }
+- { ayah: 31, subjects: [Rabe, erstes Begräbnis, Tote begraben, Bestattung, Reue Kains] }
+- { ayah: 32, subjects: [wer einen Menschen tötet tötet die ganze Menschheit, wer ein Leben rettet rettet die ganze Welt, Wert des Menschenlebens, Tötungsverbot, Mord, Unschuldige töten, Leben retten, Was sagt der Koran zu Terror, Heiligkeit des Lebens] }
+- { ayah: 33, subjects: [Hiraba, Strafe für Straßenraub und Terror, Krieg gegen Allah und den Gesandten, Verbannung, Körperstrafen] }
+- { ayah: 35, subjects: [Nähe zu Allah suchen, Wasila, Tawassul, Wie komme ich Allah näher] }
+- { ayah: 38, subjects: [Diebstahl, stehlen, klauen, Strafe für Diebe, Hand abhacken, Hadd-Strafe] }
+- { ayah: 39, subjects: [Wiedergutmachung, Reue nach einem Diebstahl, sich bessern, zweite Chance] }
+- { ayah: 44, subjects: [Tora, Thora, Taurat, Schrift der Juden, nach Allahs Gesetz urteilen, Rabbiner] }
+- { ayah: 45, subjects: [Auge um Auge, Zahn um Zahn, Vergeltung, Körperverletzung, auf Rache verzichten, Qisas] }
+- { ayah: 46, subjects: [Evangelium, Indschil, Incil, Jesus bestätigt die Tora, Was sagt der Koran über die Bibel] }
+- { ayah: 48, subjects: [Vielfalt der Religionen, Warum gibt es verschiedene Religionen, Pluralismus, Scharia, wetteifert im Guten, Koran als Wächter über frühere Schriften] }
+- { ayah: 51, subjects: [Juden und Christen als Schutzherren, Darf man mit Juden und Christen befreundet sein, Freundschaft mit Nichtmuslimen, Bündnisse, Auliya] }
+- { ayah: 54, subjects: [Menschen die Allah liebt und die Ihn lieben, Abkehr von der Religion, keinen Tadel fürchten, Kritik aushalten] }
+- { ayah: 58, subjects: [Gebetsruf, Adhan, Ezan, Spott über das Gebet] }
+- { ayah: 67, subjects: [Auftrag des Propheten, Botschaft übermitteln, Tabligh, Allah schützt Seinen Gesandten] }
+- { ayah: 69, subjects: [Juden Sabier und Christen, Heil für Andersgläubige, Wer wird gerettet, an Gott glauben und Gutes tun] }
+- { ayah: 72, subjects: [Ist Jesus Gott, Gottheit Christi, Jesus ruft zum einen Gott, Schirk schließt vom Paradies aus] }
+- { ayah: 73, subjects: [Dreieinigkeit, Trinität, Gott ist nicht einer von dreien, Dreifaltigkeit] }
+- { ayah: 75, subjects: [Jesus war nur ein Gesandter, Jesus als Mensch und Prophet, Maria die Wahrhaftige, Jesus und Maria aßen Speise] }
+- { ayah: 82, subjects: [Christen stehen den Muslimen am nächsten, Priester und Mönche, Verhältnis zu Juden und Christen, Was sagt der Koran über Christen] }
+- { ayah: 87, subjects: [Erlaubtes nicht verbieten, Askese, übertriebene Strenge, Darf man das Leben genießen] }
+- { ayah: 89, subjects: [Schwur gebrochen, Sühne für einen Eid, Kaffara, Kefaret, schwören, zehn Arme speisen] }
+- { ayah: 90, subjects: [Alkoholverbot, Ist Alkohol haram, Wein und Bier trinken, Drogen und Rauschmittel, Glücksspiel, Wetten, Lotto und Casino, Khamr, Maisir, Kumar, Orakel und Lospfeile] }
+- { ayah: 91, subjects: [Folgen von Alkohol und Glücksspiel, Streit durch Rausch, mit dem Trinken aufhören, Spielsucht, Sucht hält vom Gebet ab] }
+- { ayah: 95, subjects: [Jagdverbot im Ihram, Tiere töten während der Pilgerfahrt, Sühne für erlegtes Wild, Weihezustand] }
+- { ayah: 96, subjects: [Fisch essen, Sind Meeresfrüchte halal, Fischfang, Angeln, Meerestiere] }
+- { ayah: 101, subjects: [zu viele Fragen stellen, unnötige Fragen, Haarspalterei, übertriebene Neugier] }
+- { ayah: 105, subjects: [auf den eigenen Weg achten, Eigenverantwortung, Irrwege anderer schaden nicht, an sich arbeiten] }
+- { ayah: 106, subjects: [Zeugen beim Testament, letzter Wille auf Reisen, Tod in der Fremde, Vermächtnis bezeugen] }
+- { ayah: 110, subjects: [Jesus spricht in der Wiege, Wunder Isas, Heiliger Geist, Heilung von Blinden, Tote auferwecken] }
+- { ayah: 114, subjects: [Tisch vom Himmel, Maida, Bittgebet Jesu, Speisung der Jünger, Dua um Versorgung] }
+- { ayah: 116, subjects: [Hat Jesus gesagt dass er Gott ist, Anbetung von Jesus und Maria, Marienverehrung, Isa am Jüngsten Tag] }
+- { ayah: 119, subjects: [Lohn der Ehrlichkeit, Wahrhaftigkeit, Sidq, Allah ist mit ihnen zufrieden] }

@@ -1,0 +1,33 @@
+- { ayah: 12, subjects: [Allah hat Sich Barmherzigkeit vorgeschrieben, Rahma, Gnade Gottes, Wem gehören Himmel und Erde] }
+- { ayah: 17, subjects: [nur Allah nimmt das Leid weg, Hilfe in Not und Krankheit, Wer kann mir helfen, Schaden und Nutzen liegen bei Allah] }
+- { ayah: 32, subjects: [das Leben ist nur Spiel und Zeitvertreib, Dunya, Diesseits und Jenseits, Ablenkung und Vergnügen, das Jenseits ist besser] }
+- { ayah: 33, subjects: [verletzende Worte, Allah kennt deinen Kummer, Trost für den Propheten, niemand glaubt mir] }
+- { ayah: 38, subjects: [Tiere, Tiere sind Gemeinschaften wie wir, Achtung vor Tieren, Tierschutz, Was geschieht mit Tieren nach dem Tod, Vögel, Mitgeschöpfe] }
+- { ayah: 44, subjects: [Wohlstand als Falle, Istidradsch, Warum geht es Sündern gut, trügerischer Erfolg] }
+- { ayah: 54, subjects: [Friede sei mit euch, Barmherzigkeit Allahs, aus Unwissenheit sündigen, ich bereue meinen Fehler, Vergebung nach Besserung] }
+- { ayah: 59, subjects: [Schlüssel des Verborgenen, kein Blatt fällt ohne Sein Wissen, Allah weiß alles, Allwissenheit, Ghaib, Wer kennt die Zukunft] }
+- { ayah: 60, subjects: [Schlaf als kleiner Tod, Seele im Schlaf, Aufwachen am Morgen, Allah nimmt die Seelen bei Nacht] }
+- { ayah: 61, subjects: [Hüterengel, Todesengel, Wer holt die Seele, Engel wachen über den Menschen] }
+- { ayah: 74, subjects: [Abraham und sein Vater Azar, Götzenbilder, Statuen anbeten, Ibrahim widerspricht seinem Vater] }
+- { ayah: 76, subjects: [Abraham sucht Gott, Stern Mond und Sonne, Ibrahim betrachtet die Gestirne, Gottessuche, was untergeht ist nicht Gott] }
+- { ayah: 79, subjects: [sich dem Schöpfer zuwenden, Bekenntnis Abrahams, Hanif, Wadschahtu wadschhiya] }
+- { ayah: 82, subjects: [Sicherheit durch Glauben, reiner Glaube ohne Schirk, Geborgenheit, ich suche Sicherheit] }
+- { ayah: 84, subjects: [Propheten im Koran, Nachkommen Abrahams, Isaak und Jakob, David Salomo Hiob Josef Moses und Aaron] }
+- { ayah: 95, subjects: [Samenkorn keimt, Allah spaltet Korn und Kern, Leben aus dem Toten, Wachstum der Pflanzen] }
+- { ayah: 97, subjects: [Sterne als Wegweiser, Navigation, Orientierung bei Nacht, Wozu gibt es Sterne, Astronomie] }
+- { ayah: 99, subjects: [Regen lässt Pflanzen wachsen, Datteln Trauben und Oliven, Granatapfel, Obst reift, Früchte im Koran] }
+- { ayah: 101, subjects: [Gott hat kein Kind und keine Gefährtin, Hat Allah einen Sohn, Schöpfer aller Dinge, al-Badi] }
+- { ayah: 103, subjects: [Kann man Allah sehen, Gott ist unsichtbar, Blicke erreichen Ihn nicht, Wie sieht Gott aus, al-Latif] }
+- { ayah: 108, subjects: [andere Religionen nicht beleidigen, fremde Götter nicht beschimpfen, Respekt vor Andersgläubigen, Provokation vermeiden, Gotteslästerung] }
+- { ayah: 116, subjects: [die Mehrheit hat nicht immer recht, der Masse folgen, Gruppenzwang, Mitläufer] }
+- { ayah: 121, subjects: [Fleisch ohne Allahs Namen, halal schlachten, Schächten, Bismillah beim Schlachten, Helal] }
+- { ayah: 125, subjects: [Allah öffnet das Herz für den Islam, zum Glauben finden, Hidaya, weite und enge Brust, konvertieren] }
+- { ayah: 141, subjects: [Ernte, Zakat auf Feldfrüchte, Landwirtschaft, Lebensmittel nicht verschwenden, Uschr] }
+- { ayah: 151, subjects: [Zehn Gebote im Koran, wichtigste Verbote, Was hat Allah verboten, Kinder nicht aus Armut töten, Güte zu den Eltern, du sollst nicht töten] }
+- { ayah: 152, subjects: [ehrlich messen und wiegen, gerecht reden, Besitz der Waisen schützen, keine Vetternwirtschaft] }
+- { ayah: 153, subjects: [dem geraden Weg folgen, Irrwege, Abwege meiden, Allahs Weg] }
+- { ayah: 159, subjects: [Spaltung der Religion, Sekten, Konfessionen, Gruppierungen im Islam] }
+- { ayah: 160, subjects: [gute Tat zählt zehnfach, Hasanat, Sevap, Wie werden gute und schlechte Taten gezählt, Belohnung] }
+- { ayah: 162, subjects: [mein Gebet mein Leben und mein Sterben gehören Allah, für Allah leben, Hingabe, Ikhlas, aufrichtige Absicht] }
+- { ayah: 164, subjects: [keiner trägt die Last eines anderen, persönliche Verantwortung, Erbsünde, Haftet man für die Sünden anderer, keine Sippenhaft] }
+- { ayah: 165, subjects: [Nachfolger auf der Erde, soziale Unterschiede als Prüfung, Warum sind Gaben ungleich verteilt, Rang und Verantwortung] }
