@@ -1,0 +1,18 @@
+import type { Translation } from '../../quran/types';
+
+export interface WordFamily {
+  /** The inflected forms of one word. */
+  forms: string[];
+  /** The compounds that end in one of the forms. */
+  compounds: string[];
+}
+
+/** All words are folded, and all texts are joined by `joinPaddedWords`. */
+export interface KeywordIndex {
+  verseTexts: Record<Translation, string[]>;
+  /** The distinct words of both translations. */
+  vocabulary: string;
+  wordFamilies: WordFamily[];
+  /** The names of one person, place or scripture in each group. */
+  nameGroups: string[][];
+}
