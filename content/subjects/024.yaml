@@ -24,3 +24,8 @@
 - { ayah: 45, subjects: [Tiere aus Wasser erschaffen, Artenvielfalt, Kriechtiere und Vierbeiner, Entstehung der Lebewesen] }
 - { ayah: 51, subjects: [wir hören und gehorchen, Samina wa atana, Urteil des Propheten annehmen, Gehorsam der Gläubigen] }
 - { ayah: 55, subjects: [Sicherheit nach der Angst, Versprechen an die Gläubigen, Statthalter auf Erden, Chilafa, Festigung der Religion] }
+- { ayah: 58, subjects: [Privatsphäre der Eltern, Kinder sollen am Schlafzimmer anklopfen, drei Ruhezeiten, Intimsphäre in der Familie, Erziehung zum Schamgefühl] }
+- { ayah: 59, subjects: [Pubertät, Jugendliche bitten um Einlass, Benehmen heranwachsender Kinder, Geschlechtsreife] }
+- { ayah: 60, subjects: [Kleidung älterer Frauen, Hijab im Alter, Erleichterung für Seniorinnen, Übergewand ablegen] }
+- { ayah: 61, subjects: [Behinderung, Rücksicht auf Blinde und Kranke, gemeinsam essen, bei Verwandten und Freunden essen, Salam beim Betreten des Hauses, Inklusion] }
+- { ayah: 63, subjects: [Respekt vor dem Propheten, Anrede des Gesandten, dem Ruf des Propheten folgen, Warnung vor Ungehorsam] }

@@ -1,0 +1,24 @@
+- { ayah: 1, subjects: [Furqan, Koran unterscheidet Wahr und Falsch, Botschaft für alle Welt, Namen des Korans] }
+- { ayah: 2, subjects: [alles nach Maß erschaffen, Ordnung der Schöpfung, Allah hat keinen Partner, Bestimmung aller Dinge] }
+- { ayah: 5, subjects: [Vorwurf der Koran sei abgeschrieben, alte Märchen, Ist der Koran kopiert, Einwände der Mekkaner] }
+- { ayah: 20, subjects: [Menschen sind einander eine Prüfung, Geduld mit Mitmenschen, Propheten waren Menschen, Gesandte aßen und gingen auf den Markt] }
+- { ayah: 23, subjects: [Taten werden zu Staub, wertlose Werke, vergebliche Mühe, nicht angenommene Taten] }
+- { ayah: 28, subjects: [falsche Freunde, schlechter Umgang, Wahl der Freunde, schlechter Einfluss, Freundschaft bereuen, toxische Freundschaft] }
+- { ayah: 30, subjects: [Koran vernachlässigen, den Koran nicht lesen, Klage des Propheten über sein Volk, den Koran verlassen] }
+- { ayah: 32, subjects: [Warum wurde der Koran nach und nach offenbart, schrittweise Offenbarung, Koran festigt das Herz, nicht auf einmal herabgesandt] }
+- { ayah: 43, subjects: [Ego als Gott, den eigenen Gelüsten folgen, Hawa, Sklave der eigenen Wünsche] }
+- { ayah: 45, subjects: [Schatten als Zeichen, Licht und Schatten, Lauf der Sonne, Natur beobachten] }
+- { ayah: 47, subjects: [Schlaf als Erholung, Nacht als Gewand, Nachtruhe, Tagesrhythmus] }
+- { ayah: 48, subjects: [reines Wasser, Regen als Barmherzigkeit, Wind kündigt Regen an, Regenwasser] }
+- { ayah: 53, subjects: [Süßwasser und Salzwasser, zwei Meere vermischen sich nicht, Barriere zwischen den Gewässern, Fluss und Meer] }
+- { ayah: 54, subjects: [Verwandtschaft durch Abstammung und Heirat, Schwiegerfamilie, Mensch aus Wasser erschaffen, Familienbande] }
+- { ayah: 58, subjects: [auf den Lebendigen vertrauen, Allah stirbt nie, Tawakkul, al-Hayy, Auf wen kann ich mich verlassen] }
+- { ayah: 63, subjects: [Diener des Barmherzigen, Ibad ar-Rahman, Bescheidenheit, Demut, gelassen auf Provokation reagieren, ich werde beleidigt, Unwissenden mit Frieden antworten, Umgang mit unhöflichen Menschen] }
+- { ayah: 64, subjects: [die Nacht im Gebet verbringen, Qiyam al-Lail, Tahadschud, nächtliche Niederwerfung] }
+- { ayah: 65, subjects: [Dua um Schutz vor der Hölle, Bittgebet gegen das Höllenfeuer, Rabbana srif anna, Rettung vor Dschahannam erbitten] }
+- { ayah: 67, subjects: [Umgang mit Geld, weder geizig noch verschwenderisch, Sparsamkeit, maßvoller Konsum, Haushalten, goldene Mitte] }
+- { ayah: 68, subjects: [große Sünden, Schirk und Mord und Zina, Was sind die schlimmsten Sünden, Tötungsverbot] }
+- { ayah: 70, subjects: [Sünden werden in gute Taten verwandelt, Vergebung großer Sünden, Wird Zina vergeben, ich schäme mich für meine Vergangenheit, Neuanfang, Tauba, Tövbe] }
+- { ayah: 72, subjects: [kein falsches Zeugnis ablegen, Meineid, an Geschwätz würdevoll vorbeigehen, bei Lügen nicht mitmachen] }
+- { ayah: 74, subjects: [Dua für Ehepartner und Kinder, Rabbana hab lana min azwadschina, Augentrost, Qurrata ayun, Bittgebet für eine glückliche Familie, ich wünsche mir einen guten Ehepartner, Dua für die Ehe, Vorbild sein] }
+- { ayah: 77, subjects: [Wert des Bittgebets, Was wären wir ohne Dua, Bedeutung der Anrufung Allahs, Warum Dua wichtig ist] }

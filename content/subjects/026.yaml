@@ -1,0 +1,22 @@
+- { ayah: 18, subjects: [Moses wächst beim Pharao auf, Kindheit von Musa, Vorwurf des Pharao, Firaun] }
+- { ayah: 33, subjects: [weiße Hand von Moses, leuchtende Hand, Wunder von Musa, Zeichen vor dem Pharao] }
+- { ayah: 45, subjects: [Moses gegen die Zauberer, Stab verschlingt das Blendwerk, Wettstreit mit den Magiern, Musa entlarvt die Täuschung] }
+- { ayah: 62, subjects: [mein Herr ist mit mir, Inna maiya rabbi sayahdin, Gottvertrauen von Moses, ich stehe mit dem Rücken zur Wand, Zuversicht in auswegloser Lage, Allah zeigt mir den Weg] }
+- { ayah: 63, subjects: [Moses teilt das Meer, Spaltung des Roten Meeres, Musa schlägt mit dem Stab aufs Wasser, Flucht vor dem Pharao, Meerwunder] }
+- { ayah: 74, subjects: [blinde Nachahmung, Tradition der Vorfahren, das haben wir schon immer so gemacht, Götzendienst aus Gewohnheit] }
+- { ayah: 80, subjects: [wenn ich krank bin heilt Er mich, Heilung, Schifa, Şifa, Allah ist der Heiler, ich bin krank, gute Besserung, Gesundheit, Genesung] }
+- { ayah: 83, subjects: [Dua um Weisheit, Bittgebet von Abraham, Rabbi hab li hukman, zu den Rechtschaffenen gehören] }
+- { ayah: 84, subjects: [guter Ruf, in guter Erinnerung bleiben, Vermächtnis, Dua von Ibrahim für sein Andenken] }
+- { ayah: 89, subjects: [reines Herz, Qalb salim, gesundes Herz, Was zählt am Ende vor Allah, Kalb-i selim] }
+- { ayah: 109, subjects: [Propheten verlangen keinen Lohn, Uneigennützigkeit, Dawa ohne Bezahlung, Noah will kein Geld] }
+- { ayah: 128, subjects: [Prunkbauten, Monumente des Volkes Ad, Bauen aus Geltungssucht, Mahnung von Hud] }
+- { ayah: 149, subjects: [Felsenhäuser der Thamud, in Berge gehauene Häuser, Volk von Salih, Semud] }
+- { ayah: 155, subjects: [Kamelstute von Salih, Wunder des Propheten Salih, Wasser teilen, Zeichen für die Thamud] }
+- { ayah: 165, subjects: [Volk von Lot, Lut, Homosexualität, Männer mit Männern, Sodom] }
+- { ayah: 181, subjects: [ehrlich handeln, Kunden nicht betrügen, volles Maß geben, Mahnung von Schuaib, fairer Handel] }
+- { ayah: 193, subjects: [Wer überbrachte den Koran, Engel Gabriel, Dschibril, Ruh al-Amin, Engel der Offenbarung] }
+- { ayah: 195, subjects: [Sprache des Korans, klares Arabisch, In welcher Sprache wurde der Koran offenbart, arabische Offenbarung] }
+- { ayah: 214, subjects: [bei der eigenen Familie anfangen, Verwandte zum Glauben einladen, Beginn der öffentlichen Verkündigung, Dawa unter Angehörigen] }
+- { ayah: 215, subjects: [Güte gegenüber Anhängern, bescheiden führen, Milde des Propheten, Führungsstil] }
+- { ayah: 224, subjects: [Dichter, Poesie, Sind Gedichte erlaubt, Lyrik und Wahrhaftigkeit] }
+- { ayah: 227, subjects: [gläubige Dichter, erlaubte Dichtung, sich mit Worten gegen Unrecht wehren, Ende der Unterdrücker] }

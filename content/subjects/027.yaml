@@ -1,0 +1,15 @@
+- { ayah: 14, subjects: [Wahrheit wider besseres Wissen leugnen, Ablehnung aus Stolz, innerlich überzeugt und doch dagegen, Hochmut der Leute des Pharao] }
+- { ayah: 16, subjects: [Salomo versteht die Sprache der Vögel, Sulaiman, Süleyman, Welcher Prophet sprach mit Tieren, Erbe Davids] }
+- { ayah: 17, subjects: [Heer von Salomo, Armee aus Dschinn und Menschen und Vögeln, Königreich von Sulaiman, Macht über Dschinn] }
+- { ayah: 18, subjects: [Ameise, Salomo und die Ameisen, Tal der Ameisen, sprechende Tiere, Insekten im Koran] }
+- { ayah: 19, subjects: [Dua um Dankbarkeit, Rabbi auzini, Salomo lächelt, Bittgebet von Sulaiman, für Gaben danken] }
+- { ayah: 20, subjects: [Wiedehopf, Hudhud, Vogel von Salomo, Sulaiman mustert die Vögel] }
+- { ayah: 23, subjects: [Königin von Saba, Bilqis, Belkıs, Frau als Herrscherin, Frauen in Führung] }
+- { ayah: 30, subjects: [Basmala, Bismillah ir-Rahman ir-Rahim, Brief von Salomo, Besmele, mit Allahs Namen beginnen] }
+- { ayah: 32, subjects: [Rat einholen vor einer Entscheidung, Königin von Saba befragt ihre Berater, kluge Führung, Beratung] }
+- { ayah: 40, subjects: [Thron der Königin von Saba, das ist von der Gnade meines Herrn, Hadha min fadli rabbi, Erfolg als Prüfung der Dankbarkeit, Thron in einem Augenblick gebracht] }
+- { ayah: 44, subjects: [Glaspalast von Salomo, Königin von Saba nimmt den Glauben an, Bilqis wird Muslimin, gläserner Boden] }
+- { ayah: 62, subjects: [Allah erhört den Bedrängten, Hilfe in der Not, ich bin verzweifelt, Amman yudschibul mudtarra, Wer hilft mir wenn niemand hilft, Hilferuf zu Gott] }
+- { ayah: 65, subjects: [nur Allah kennt das Verborgene, Ghaib, Kann jemand die Zukunft vorhersagen, Wahrsager und Horoskope, Hellsehen] }
+- { ayah: 82, subjects: [Tier aus der Erde, Dabbat al-Ard, Dabbe, große Zeichen der Endzeit] }
+- { ayah: 88, subjects: [Berge ziehen wie Wolken, Bewegung der Berge, vollkommenes Werk Allahs, Perfektion der Schöpfung] }

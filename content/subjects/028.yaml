@@ -1,0 +1,29 @@
+- { ayah: 4, subjects: [Tyrannei des Pharao, Unterdrückung der Israeliten, Kindermord in Ägypten, Diktator, teile und herrsche, Firavun] }
+- { ayah: 5, subjects: [Allah steht den Unterdrückten bei, Hoffnung für Entrechtete, Mustadafun, die Schwachen werden Erben, Befreiung von Unterdrückung] }
+- { ayah: 7, subjects: [Mutter von Moses, Baby Musa wird im Nil ausgesetzt, ich habe Angst um mein Kind, loslassen und vertrauen, fürchte dich nicht und sei nicht traurig] }
+- { ayah: 9, subjects: [Frau des Pharao rettet Moses, Asiya, Findelkind, Musa als Pflegekind] }
+- { ayah: 10, subjects: [Schmerz einer Mutter, Allah stärkt das Herz, mein Herz fühlt sich leer an, Trennung vom eigenen Kind, Mutterliebe] }
+- { ayah: 13, subjects: [Moses kehrt zu seiner Mutter zurück, Allahs Versprechen ist wahr, Wiedersehen nach der Trennung, ich vermisse mein Kind] }
+- { ayah: 15, subjects: [Moses erschlägt einen Ägypter, Faustschlag von Musa, unbeabsichtigte Tötung, Warum floh Moses aus Ägypten] }
+- { ayah: 16, subjects: [Rabbi inni zalamtu nafsi, Moses bittet um Vergebung, ich habe einen schweren Fehler gemacht, Dua nach einer Sünde, Schuld eingestehen] }
+- { ayah: 21, subjects: [Flucht von Moses, Dua um Rettung vor Ungerechten, ich werde verfolgt, ich bin auf der Flucht] }
+- { ayah: 23, subjects: [Moses am Brunnen von Madyan, zwei Hirtinnen, arbeitende Frauen, Hilfsbereitschaft, Midian] }
+- { ayah: 24, subjects: [Rabbi inni lima anzalta, Dua von Moses in Bedürftigkeit, Dua für Arbeit und Heirat, ich suche Arbeit, ich stehe mit leeren Händen da, helfen ohne Gegenleistung] }
+- { ayah: 25, subjects: [Schamhaftigkeit, Haya, Anstand zwischen Mann und Frau, Moses findet Zuflucht in Madyan] }
+- { ayah: 26, subjects: [guter Mitarbeiter, Wen soll man einstellen, stark und vertrauenswürdig, Kompetenz und Ehrlichkeit im Beruf, Arbeitsmoral] }
+- { ayah: 27, subjects: [Heirat von Moses, acht Jahre Arbeit als Brautgabe, Arbeitsvertrag, fairer Arbeitgeber, Schwiegervater von Musa] }
+- { ayah: 30, subjects: [Allah ruft Moses aus dem Baum, brennender Busch, gesegneter Ort am Sinai, Berufung von Musa] }
+- { ayah: 38, subjects: [Haman, Turm des Pharao, Pharao hält sich für Gott, Größenwahn] }
+- { ayah: 54, subjects: [doppelter Lohn, Schriftbesitzer die den Islam annehmen, Konvertiten aus Judentum und Christentum, Lohn der Standhaftigkeit] }
+- { ayah: 55, subjects: [sinnlosen Streit meiden, sich von Geschwätz abwenden, friedlich Grenzen setzen, uns unsere Taten und euch eure] }
+- { ayah: 56, subjects: [Rechtleitung kommt nur von Allah, Hidaya, Hidayet, du kannst nicht leiten wen du liebst, mein Kind glaubt nicht, ein geliebter Mensch lehnt den Islam ab, Abu Talib] }
+- { ayah: 60, subjects: [Besitz ist vergänglich, was bei Allah ist bleibt, Materialismus, Genuss der Dunya] }
+- { ayah: 68, subjects: [Allah wählt aus, die Wahl liegt bei Allah, Gottes Entscheidung, Allah erschafft was Er will] }
+- { ayah: 76, subjects: [Qarun, Karun, Korach, Reichtum macht überheblich, Schätze und Schlüssel] }
+- { ayah: 77, subjects: [Balance zwischen Diesseits und Jenseits, Dunya und Achira, vergiss deinen Anteil an der Welt nicht, Darf man das Leben genießen, tu Gutes wie Allah dir Gutes tat, Vermögen sinnvoll einsetzen] }
+- { ayah: 78, subjects: [Erfolg nur sich selbst zuschreiben, Selbstüberschätzung, Stolz von Qarun, alles selbst verdient] }
+- { ayah: 79, subjects: [mit Reichtum protzen, Statussymbole, Reiche beneiden, Prunk von Qarun] }
+- { ayah: 81, subjects: [Erde verschlingt Qarun, Ende von Karun, Geld rettet nicht, Untergang eines Reichen] }
+- { ayah: 83, subjects: [Jenseits gehört den Bescheidenen, kein Machtstreben, das gute Ende, Verzicht auf Überheblichkeit] }
+- { ayah: 85, subjects: [Versprechen der Rückkehr, Heimkehr nach Mekka, ich habe Heimweh, Trost für den Propheten] }
+- { ayah: 88, subjects: [alles vergeht außer Allah, Vergänglichkeit, Angesicht Allahs, nur Gott ist ewig] }

@@ -1,0 +1,21 @@
+- { ayah: 2, subjects: [Warum werde ich geprüft, Glaube wird auf die Probe gestellt, Prüfungen im Leben, Imtihan, Warum leiden Gläubige, Lippenbekenntnis genügt nicht] }
+- { ayah: 6, subjects: [Anstrengung nützt einem selbst, an sich arbeiten, Allah braucht uns nicht, innerer Dschihad] }
+- { ayah: 8, subjects: [Grenzen des Gehorsams gegenüber Eltern, Muss ich meinen Eltern immer gehorchen, gut zu nichtmuslimischen Eltern sein, Eltern drängen zum Schirk] }
+- { ayah: 14, subjects: [Wie alt wurde Noah, 950 Jahre, Nuh, Sintflut] }
+- { ayah: 17, subjects: [Versorgung bei Allah suchen, Rizq erbitten, Götzen versorgen nicht, Allah dienen und danken] }
+- { ayah: 20, subjects: [reist und schaut wie die Schöpfung begann, Forschung, Reisen, Naturgeschichte, die Welt entdecken] }
+- { ayah: 26, subjects: [Auswanderung von Abraham, Lot glaubt an Ibrahim, Hidschra zu Allah, Heimat für den Glauben verlassen] }
+- { ayah: 29, subjects: [Sünden des Volkes von Lot, Sodom und Gomorra, Männer begehren Männer, öffentliche Schamlosigkeit] }
+- { ayah: 41, subjects: [Spinne, Gleichnis vom Spinnennetz, das schwächste Haus, Ankabut, falsche Sicherheit] }
+- { ayah: 43, subjects: [Warum gibt es Gleichnisse im Koran, Parabeln verstehen, Bildsprache, Verständnis braucht Wissen] }
+- { ayah: 45, subjects: [Gebet schützt vor Sünde, Wirkung des Gebets, Was bringt das Beten, Salah hält vom Schlechten ab, Namaz, Gedenken Allahs ist das Größte] }
+- { ayah: 46, subjects: [interreligiöser Dialog, mit Christen und Juden diskutieren, Glauben wir an denselben Gott, unser Gott und euer Gott ist einer, Ahl al-Kitab, respektvoll streiten] }
+- { ayah: 48, subjects: [Konnte Muhammad lesen und schreiben, Analphabet, Ummi, Hat Mohammed den Koran geschrieben] }
+- { ayah: 49, subjects: [Koran im Herzen tragen, Hafiz, Koran im Gedächtnis bewahren, Verse in der Brust der Wissenden] }
+- { ayah: 51, subjects: [Koran als Wunder, Welches Wunder hatte Muhammad, das Buch genügt als Zeichen, Forderung nach Wundern] }
+- { ayah: 56, subjects: [Allahs Erde ist weit, auswandern, Hidschra, ich kann meinen Glauben nicht frei leben, Migration] }
+- { ayah: 57, subjects: [jede Seele wird den Tod schmecken, jeder Mensch stirbt, Rückkehr zu Allah, Tod ist unausweichlich, Her nefis ölümü tadacaktır] }
+- { ayah: 60, subjects: [Allah versorgt die Tiere und euch, Rizq, ich habe Existenzangst, Sorge um den Lebensunterhalt] }
+- { ayah: 64, subjects: [das Leben ist nur ein Spiel, Jenseits ist das wahre Leben, Dunya, Ablenkung und Vergnügen, Ahiret] }
+- { ayah: 65, subjects: [nur in der Not beten, Gebet auf dem Schiff, Allah nach der Rettung vergessen, Undank] }
+- { ayah: 69, subjects: [wer sich bemüht den leitet Allah, Kampf gegen das Ego, Dschihad an-Nafs, ich suche den Weg zu Allah, Mühe im Glauben, ich will ein besserer Muslim werden] }

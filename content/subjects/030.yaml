@@ -1,0 +1,19 @@
+- { ayah: 2, subjects: [Römer, Byzantiner, Niederlage von Byzanz, Krieg zwischen Rom und Persien] }
+- { ayah: 3, subjects: [Prophezeiung vom Sieg der Römer, erfüllte Vorhersage im Koran, Byzanz besiegt die Perser, Sieg nach der Niederlage] }
+- { ayah: 7, subjects: [Oberflächlichkeit, nur das Äußere kennen, rein weltliches Denken, das Jenseits vergessen] }
+- { ayah: 17, subjects: [Allah morgens und abends preisen, Subhanallah, Adhkar am Morgen und Abend, Gebetszeiten] }
+- { ayah: 19, subjects: [Leben aus dem Toten, Kreislauf von Leben und Tod, Natur als Bild der Auferstehung, Erde erwacht] }
+- { ayah: 21, subjects: [Liebe in der Ehe, Liebe und Barmherzigkeit zwischen Mann und Frau, Vers zur Hochzeit, Mawadda wa Rahma, Sinn der Ehe, Geborgenheit beim Partner, Nikah, heiraten, Partnerschaft, Ehefrau und Ehemann, Evlilik] }
+- { ayah: 22, subjects: [Hautfarben, Vielfalt der Sprachen, gegen Rassismus, Diversität, Warum sind Menschen verschieden] }
+- { ayah: 23, subjects: [Schlaf als Zeichen Allahs, Ruhe und Arbeit, Mittagsschlaf, Lebensunterhalt suchen] }
+- { ayah: 24, subjects: [Blitz, Gewitter, Furcht und Hoffnung, Regen belebt die Erde] }
+- { ayah: 30, subjects: [Fitra, Fıtrat, natürliche Veranlagung, angeborener Glaube, Wird jeder als Muslim geboren, Natur des Menschen, Hanif] }
+- { ayah: 32, subjects: [Sektenbildung, Religion in Lager spalten, Gruppendenken, Zerstrittenheit der Gläubigen] }
+- { ayah: 38, subjects: [Recht der Verwandten, Angehörige finanziell unterstützen, Armen und Reisenden geben, für Allah spenden] }
+- { ayah: 39, subjects: [Zinsen bringen keinen Segen, Riba, Zakat vermehrt den Lohn, geben um mehr zu bekommen, Faiz] }
+- { ayah: 41, subjects: [Umweltzerstörung, Umweltverschmutzung, Klimawandel, Verderben zu Land und zu Wasser, Fasad, Folgen menschlichen Handelns, Naturschutz] }
+- { ayah: 47, subjects: [Allah hilft den Gläubigen, Zusage des Beistands, Nasr, Hilfe ist versprochen] }
+- { ayah: 48, subjects: [Wind treibt Wolken, Entstehung des Regens, Freude über Regen, Wetter] }
+- { ayah: 50, subjects: [Spuren der Barmherzigkeit Allahs, Frühling, Natur erwacht zu neuem Leben, Beweis für die Auferstehung] }
+- { ayah: 54, subjects: [Altern, Kindheit und Jugend und Alter, graue Haare, Lebenszyklus, Kraft und Schwäche] }
+- { ayah: 60, subjects: [hab Geduld denn Allahs Versprechen ist wahr, Fasbir inna wadallahi haqq, sich nicht verunsichern lassen, Sabr, andere reden mir meinen Glauben schlecht] }

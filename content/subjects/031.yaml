@@ -1,0 +1,15 @@
+- { ayah: 6, subjects: [ablenkende Unterhaltung, Lahw al-Hadith, Musik und Gesang, Was sagt der Koran über Musik, Zerstreuung die von Allah wegführt] }
+- { ayah: 10, subjects: [Himmel ohne Säulen, Berge festigen die Erde, Vielfalt der Tiere und Pflanzen, Wunder der Natur] }
+- { ayah: 12, subjects: [Luqman, Lokman, Weisheit, Hikma, Dankbarkeit nützt einem selbst] }
+- { ayah: 13, subjects: [Ratschläge von Luqman an seinen Sohn, Kindererziehung, Schirk ist ein gewaltiges Unrecht, Was soll ich meinem Kind beibringen, Vater und Sohn, Beigesellung] }
+- { ayah: 14, subjects: [den Eltern danken, Mühe der Mutter, Schwangerschaft, zwei Jahre stillen, Stellung der Mutter, Rechte der Eltern, Mama und Papa ehren] }
+- { ayah: 15, subjects: [nichtmuslimische Eltern, Wann darf man den Eltern widersprechen, trotz Glaubensunterschied gut zu den Eltern sein, meine Eltern sind gegen meinen Glauben, Konvertiten und ihre Familie] }
+- { ayah: 16, subjects: [Senfkorn im Felsen, Allah entgeht nichts, kleinste Tat kommt ans Licht, al-Latif] }
+- { ayah: 17, subjects: [Kinder zum Gebet anleiten, Gutes gebieten und Schlechtes verbieten, Geduld bei Schicksalsschlägen, Rat von Luqman, Zivilcourage] }
+- { ayah: 18, subjects: [Arroganz, Hochmut, Kibr, Angeberei, auf andere herabsehen, eingebildet sein, Stolz] }
+- { ayah: 19, subjects: [nicht schreien, leise sprechen, Stimme des Esels, bescheiden auftreten, gute Manieren, Adab] }
+- { ayah: 20, subjects: [sichtbare und verborgene Gaben, Segnungen Allahs, Nimet, Schöpfung dient dem Menschen] }
+- { ayah: 22, subjects: [Hingabe an Allah, fester Halt, Urwa al-Wuthqa, ich suche Halt im Leben] }
+- { ayah: 27, subjects: [Bäume als Stifte und Meere als Tinte, Allahs Worte enden nie, unendliches Wissen, Größe Gottes] }
+- { ayah: 33, subjects: [Eltern können nicht für Kinder einstehen, jeder steht allein vor Gericht, Täuschung der Dunya, eigene Verantwortung] }
+- { ayah: 34, subjects: [fünf Schlüssel des Verborgenen, Wann und wo werde ich sterben, niemand weiß was morgen ist, Todeszeitpunkt, ungewisse Zukunft, Ghaib] }

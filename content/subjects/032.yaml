@@ -1,0 +1,9 @@
+- { ayah: 4, subjects: [Schöpfung in sechs Tagen, Wie lange dauerte die Schöpfung, Thron Allahs, Erschaffung der Welt] }
+- { ayah: 5, subjects: [Allah lenkt alle Dinge, Tadbir, Tag von tausend Jahren, Gottes Plan] }
+- { ayah: 7, subjects: [Allah hat alles gut erschaffen, Schönheit der Schöpfung, erster Mensch aus Lehm, Ursprung des Menschen] }
+- { ayah: 9, subjects: [Seele wird eingehaucht, Ruh, Woher kommt die Seele, Sinne als Geschenk] }
+- { ayah: 11, subjects: [Todesengel, Azrail, Malak al-Maut, Wer nimmt die Seele, Was passiert beim Sterben] }
+- { ayah: 16, subjects: [nachts zum Gebet aufstehen, Tahadschud, Teheccüd, das Bett für Allah verlassen, Furcht und Hoffnung] }
+- { ayah: 17, subjects: [was kein Auge gesehen hat, verborgene Freuden des Paradieses, unvorstellbarer Lohn, Belohnung für das Nachtgebet] }
+- { ayah: 21, subjects: [Strafe im Diesseits, Unglück als Weckruf, kleinere Strafe vor der größeren, Anstoß zur Umkehr] }
+- { ayah: 24, subjects: [Führung durch Geduld und Gewissheit, Sabr und Yaqin, Vorbilder im Glauben, Eigenschaften eines Anführers] }

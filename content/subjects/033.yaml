@@ -1,0 +1,31 @@
+- { ayah: 3, subjects: [vertraue auf Allah, Allah genügt als Beschützer, Tawakkul, Wa kafa billahi wakila] }
+- { ayah: 4, subjects: [keine zwei Herzen in einer Brust, Adoptivsohn ist kein leiblicher Sohn, Adoption, Zihar] }
+- { ayah: 5, subjects: [Adoption, Darf man Kinder adoptieren, Nachname des Adoptivkinds, Pflegekinder, Abstammung bewahren, unabsichtliche Fehler sind keine Sünde] }
+- { ayah: 6, subjects: [Mütter der Gläubigen, Ehefrauen des Propheten, Liebe zum Propheten, Vorrang der Blutsverwandten] }
+- { ayah: 7, subjects: [Bund der Propheten, fünf große Gesandte, Ulul Azm, Noah und Abraham und Moses und Jesus] }
+- { ayah: 9, subjects: [Grabenschlacht, Chandaq, Hendek, Belagerung von Medina, Sturm und unsichtbare Heere] }
+- { ayah: 16, subjects: [Flucht vor dem Tod nützt nichts, dem Tod entkommen wollen, kurze Lebensfrist, Flucht aus der Schlacht] }
+- { ayah: 21, subjects: [Prophet als Vorbild, Uswa hasana, der Sunna folgen, leben wie Muhammad, Mohammed nacheifern, Sünnet, Wer ist das beste Vorbild] }
+- { ayah: 23, subjects: [Treue zum Versprechen an Allah, Standhaftigkeit der Gefährten, Sahaba, Männer die ihr Wort hielten] }
+- { ayah: 28, subjects: [Wahl der Frauen des Propheten, Verzicht auf Luxus, einfaches Leben im Haus des Propheten, Trennung im Guten] }
+- { ayah: 32, subjects: [Sprechen mit fremden Männern, Stimme der Frau, Flirten, Frauen des Propheten, sachlicher Umgangston] }
+- { ayah: 33, subjects: [Ahl al-Bait, Ehli Beyt, Familie des Propheten, Reinigungsvers, Tabarrudsch, Müssen Frauen zu Hause bleiben, sich zur Schau stellen] }
+- { ayah: 35, subjects: [Mann und Frau sind vor Allah gleichwertig, Gleichberechtigung, Stellung der Frau im Islam, gleicher Lohn für Frauen und Männer bei Allah, Tugenden der Gläubigen, Sind Frauen weniger wert, Muslima] }
+- { ayah: 36, subjects: [Entscheidung Allahs und des Gesandten annehmen, Verbindlichkeit der Gebote, Gehorsam, Autorität des Propheten] }
+- { ayah: 37, subjects: [Zaid und Zainab, Heirat des Propheten mit Zainab, Welcher Gefährte wird namentlich genannt, geschiedene Frau des Adoptivsohns] }
+- { ayah: 40, subjects: [Siegel der Propheten, letzter Prophet, Kommt nach Muhammad noch ein Prophet, Chatam an-Nabiyyin, Mohammed, Ende des Prophetentums] }
+- { ayah: 41, subjects: [Dhikr, Zikir, oft an Allah denken, Gottesgedenken im Alltag] }
+- { ayah: 43, subjects: [aus der Dunkelheit ins Licht, Allah und die Engel segnen die Gläubigen, Gottes Zuwendung, ich gehe durch eine dunkle Zeit] }
+- { ayah: 45, subjects: [Aufgabe des Propheten, Zeuge und Freudenbote und Warner, Sendung Muhammads, Wozu kam Mohammed] }
+- { ayah: 46, subjects: [Prophet als leuchtende Lampe, Siradsch munir, Rufer zu Allah, Beinamen des Propheten] }
+- { ayah: 49, subjects: [Scheidung vor dem Vollzug der Ehe, keine Wartezeit, Idda, Abfindung für die Frau] }
+- { ayah: 50, subjects: [Ehen des Propheten, Sonderregeln für Muhammad, Cousine heiraten, Welche Frauen durfte der Prophet heiraten] }
+- { ayah: 53, subjects: [Benehmen als Gast, nach dem Essen nicht zu lange bleiben, Vers vom Vorhang, Hidschab der Prophetenfrauen, Einladung, Geschlechtertrennung] }
+- { ayah: 56, subjects: [Salawat, Salavat, Segenswünsche für den Propheten, Allahumma salli ala Muhammad, Durud, Innallaha wa malaikatahu, Warum sagt man sallallahu alaihi wa sallam] }
+- { ayah: 57, subjects: [Beleidigung des Propheten, Gotteslästerung, Blasphemie, den Gesandten kränken] }
+- { ayah: 58, subjects: [Unschuldige verletzen, Mobbing, falsche Beschuldigung, Gläubige kränken] }
+- { ayah: 59, subjects: [Dschilbab, Jilbab, Hijab, Verschleierung, Warum bedecken sich muslimische Frauen, Kopftuch und Übergewand, Schutz vor Belästigung, Kleidervorschrift, Abaya, Niqab und Burka, Tesettür] }
+- { ayah: 63, subjects: [Wann ist der Jüngste Tag, Zeitpunkt des Weltuntergangs, nur Allah kennt die Stunde, Kıyamet] }
+- { ayah: 67, subjects: [blinder Gehorsam, falschen Anführern folgen, Mitläufer, von Mächtigen irregeführt] }
+- { ayah: 70, subjects: [die Wahrheit sagen, Ehrlichkeit, aufrichtig reden, Qaulan sadida, auf seine Worte achten] }
+- { ayah: 72, subjects: [Amana, Emanet, Verantwortung des Menschen, Himmel und Berge lehnten die Last ab, anvertrautes Gut] }

@@ -1,0 +1,11 @@
+- { ayah: 3, subjects: [Allah entgeht kein Stäubchen, Atom, kleinste Teilchen, alles ist verzeichnet] }
+- { ayah: 10, subjects: [David und das weiche Eisen, Wunder von Dawud, Davut, Berge und Vögel stimmen in den Lobpreis ein] }
+- { ayah: 11, subjects: [David fertigt Kettenhemden, Handwerk, sorgfältig arbeiten, Beruf von Dawud] }
+- { ayah: 12, subjects: [Salomo beherrscht den Wind, Dschinn arbeiten für Sulaiman, Quelle aus Kupfer, Wunder von Salomo] }
+- { ayah: 13, subjects: [nur wenige sind dankbar, Dank durch Taten, Bauwerke für Salomo, Statuen, Schukr] }
+- { ayah: 14, subjects: [Tod von Salomo, Holzwurm frisst den Stab, Kennen Dschinn die Zukunft, Wie starb Sulaiman] }
+- { ayah: 15, subjects: [Volk von Saba, zwei Gärten der Sabäer, Jemen, Wohlstand verpflichtet zum Dank] }
+- { ayah: 16, subjects: [Dammbruch von Marib, Flut von Arim, Untergang von Saba, Folgen der Undankbarkeit] }
+- { ayah: 28, subjects: [Muhammad ist zu allen Menschen gesandt, Ist der Islam nur für Araber, universelle Botschaft, Prophet der ganzen Menschheit] }
+- { ayah: 37, subjects: [Reichtum bringt nicht näher zu Allah, Status zählt nicht, Was bringt mich Allah näher, Glaube und gute Taten] }
+- { ayah: 39, subjects: [Allah ersetzt jede Spende, Spenden macht nicht arm, Sadaqa, bester Versorger] }

@@ -1,0 +1,19 @@
+- { ayah: 1, subjects: [Flügel der Engel, Wie sehen Engel aus, Malaika, Melek, Engel als Boten] }
+- { ayah: 2, subjects: [was Allah gibt kann niemand verhindern, Allah öffnet Türen, Barmherzigkeit ist nicht aufzuhalten, ich habe Angst etwas zu verpassen] }
+- { ayah: 5, subjects: [lass dich vom Diesseits nicht täuschen, Verlockung der Welt, Dunya, Satan der Betrüger] }
+- { ayah: 6, subjects: [Satan ist euer Feind, Teufel, Schaitan, Şeytan, Was will der Teufel] }
+- { ayah: 10, subjects: [alle Ehre gehört Allah, Izza, gute Worte steigen zu Allah auf, Streben nach Ansehen und Macht] }
+- { ayah: 11, subjects: [Lebensdauer ist festgelegt, Adschal, Ecel, langes oder kurzes Leben, Allah kennt jede Schwangerschaft] }
+- { ayah: 12, subjects: [Fisch als Nahrung, Gaben des Meeres, Perlen und Schmuck, süßes und salziges Wasser] }
+- { ayah: 15, subjects: [wir brauchen Allah, Braucht Gott unsere Anbetung, al-Ghani, Abhängigkeit des Menschen] }
+- { ayah: 18, subjects: [niemand trägt die Last eines anderen, Eigenverantwortung, Gibt es Erbsünde, Hafte ich für Sünden meiner Familie] }
+- { ayah: 24, subjects: [jedes Volk hatte einen Warner, Propheten für alle Völker, Gab es überall Gesandte, Botschaft an jede Gemeinschaft] }
+- { ayah: 27, subjects: [Farben der Natur, bunte Berge, Gesteinsschichten, Vielfalt der Früchte] }
+- { ayah: 28, subjects: [Gelehrte fürchten Allah, Ulama, Wissen führt zu Ehrfurcht, Wissenschaft und Glaube, Farbenvielfalt bei Mensch und Tier] }
+- { ayah: 29, subjects: [Lohn für das Koranlesen, Handel ohne Verlust, beste Investition, heimlich und offen spenden] }
+- { ayah: 32, subjects: [drei Gruppen von Gläubigen, Erben des Buches, Stufen der Frömmigkeit, im Guten vorangehen] }
+- { ayah: 34, subjects: [kein Kummer im Paradies, Ende aller Traurigkeit, Wann hört die Trauer auf, Dank der Paradiesbewohner] }
+- { ayah: 35, subjects: [keine Müdigkeit im Paradies, ewige Ruhe, ich bin erschöpft, bleibendes Zuhause] }
+- { ayah: 41, subjects: [Allah hält Himmel und Erde, Erhalter des Universums, Bestand der Welt, Stabilität des Kosmos] }
+- { ayah: 43, subjects: [wer anderen eine Grube gräbt, Intrigen treffen ihre Urheber, Sunnatullah, unveränderliche Gesetze Allahs] }
+- { ayah: 45, subjects: [Warum straft Allah nicht sofort, Aufschub, Langmut Gottes, Frist für die Menschen] }

@@ -1,0 +1,21 @@
+- { ayah: 1, subjects: [Yasin, Ya-Sin, Yaseen, Herz des Korans] }
+- { ayah: 9, subjects: [Mauer vor und hinter ihnen, Verblendung, die Wahrheit nicht sehen können, Wa dschaalna min baini aidihim] }
+- { ayah: 12, subjects: [Spuren die man hinterlässt, Sadaqa dschariya, Taten wirken nach dem Tod weiter, Was bleibt von mir] }
+- { ayah: 13, subjects: [Gleichnis von den Bewohnern der Stadt, Ashab al-Qarya, Gesandte in der Stadt, Geschichte in Sure Yasin] }
+- { ayah: 19, subjects: [böses Omen, Aberglaube, Pech anderen zuschreiben, schlechte Vorzeichen] }
+- { ayah: 20, subjects: [Mann vom Ende der Stadt, Habib an-Naddschar, allein für die Wahrheit eintreten, Zivilcourage] }
+- { ayah: 33, subjects: [tote Erde bringt Getreide hervor, Ernte als Zeichen, Saat und Korn, Woher kommt unser Brot] }
+- { ayah: 36, subjects: [alles in Paaren erschaffen, männlich und weiblich bei Pflanzen, Paarigkeit der Natur, Geschlechter] }
+- { ayah: 38, subjects: [Lauf der Sonne, Bewegt sich die Sonne, Sonnenbahn, Astronomie] }
+- { ayah: 39, subjects: [Mondphasen, Mondsichel, Stationen des Mondes, abnehmender Mond] }
+- { ayah: 40, subjects: [Sonne holt den Mond nicht ein, Umlaufbahn, Ordnung im Weltall, Himmelskörper schweben auf ihrer Bahn] }
+- { ayah: 47, subjects: [Ausreden gegen das Spenden, Armen nichts geben wollen, Warum ernährt Allah die Armen nicht selbst, Hartherzigkeit] }
+- { ayah: 51, subjects: [Auferstehung aus den Gräbern, Hornstoß, Tote eilen zu ihrem Herrn, Posaune] }
+- { ayah: 58, subjects: [Salamun qaulan min rabbin rahim, Friedensgruß von Allah, Begrüßung im Paradies, Selam] }
+- { ayah: 65, subjects: [Hände und Füße sagen aus, Körperteile als Zeugen, versiegelter Mund, Leugnen hilft am Jüngsten Tag nicht] }
+- { ayah: 68, subjects: [Altwerden, Gebrechlichkeit, im Alter wieder wie ein Kind, nachlassende Kräfte] }
+- { ayah: 69, subjects: [Koran ist keine Dichtung, War Muhammad ein Dichter, Poesie und Offenbarung, Koran als Ermahnung] }
+- { ayah: 72, subjects: [Nutztiere, Reittiere, Darf man Fleisch essen, Tiere im Dienst des Menschen] }
+- { ayah: 76, subjects: [lass dich von ihren Worten nicht betrüben, verletzende Worte, andere reden schlecht über mich, Umgang mit Kränkung] }
+- { ayah: 79, subjects: [Wer belebt die zerfallenen Knochen, Wie ist Auferstehung möglich, Beweis für das Leben nach dem Tod, zweite Erschaffung] }
+- { ayah: 82, subjects: [Kun fayakun, Kün feyekün, sei und es ist, Allmacht Allahs, für Allah ist nichts unmöglich, Schöpfung durch ein Wort] }

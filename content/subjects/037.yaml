@@ -1,0 +1,15 @@
+- { ayah: 6, subjects: [Sterne als Schmuck des Himmels, Sternenhimmel, Schönheit der Nacht, unterster Himmel] }
+- { ayah: 10, subjects: [Sternschnuppen, Meteore, lauschende Teufel werden vertrieben, Dschinn belauschen den Himmel] }
+- { ayah: 47, subjects: [Getränk im Paradies ohne Rausch, Paradieswein, kein Kater, Gibt es Alkohol im Paradies] }
+- { ayah: 62, subjects: [Zaqqum, Zakkum, Baum der Hölle, Höllenbaum] }
+- { ayah: 96, subjects: [Allah erschuf euch und eure Taten, Schöpfer aller Handlungen, Qadar, Abrahams Argument gegen Götzen] }
+- { ayah: 100, subjects: [Dua für ein rechtschaffenes Kind, Rabbi hab li minas salihin, Abraham bittet um einen Sohn, Kinderwunsch] }
+- { ayah: 102, subjects: [Abraham soll seinen Sohn opfern, Ibrahim und Ismail, Traum von Abraham, Opferung Ismaels, Geschichte des Opferfests, Gehorsam und Geduld des Sohnes] }
+- { ayah: 107, subjects: [Widder als Ersatz für den Sohn, Ursprung des Opferfests, Kurban, Eid al-Adha, Opfertier von Ibrahim] }
+- { ayah: 112, subjects: [Isaak, Ishaq, zweiter Sohn Abrahams, Ankündigung eines Propheten] }
+- { ayah: 123, subjects: [Elias, Elija, Prophet Ilyas, Wer war Ilyas] }
+- { ayah: 125, subjects: [Baal, Götze Baal, Elias mahnt sein Volk, Baalskult] }
+- { ayah: 142, subjects: [Jona wird vom Wal verschluckt, Yunus und der Fisch, Jonas, Welcher Prophet war im Walbauch] }
+- { ayah: 143, subjects: [Tasbih rettet Yunus, Kraft des Lobpreises, Dhikr in der Not, Warum wurde Jona gerettet] }
+- { ayah: 146, subjects: [Kürbis, Pflanze über Yunus, Jona erholt sich am Ufer, Fürsorge nach der Rettung] }
+- { ayah: 180, subjects: [Subhana rabbika rabbil izzati, Abschluss des Bittgebets, Herr der Macht, Lobpreis am Ende einer Versammlung] }

@@ -1,0 +1,13 @@
+- { ayah: 18, subjects: [David preist Allah mit den Bergen, Dawud, Lobpreis bei Sonnenaufgang, Ischraq und Duha] }
+- { ayah: 24, subjects: [David und die 99 Schafe, Reue von Dawud, Geschäftspartner übervorteilen, Streit zweier Teilhaber] }
+- { ayah: 26, subjects: [gerecht urteilen, David als Statthalter, Pflichten eines Richters, unparteiisch regieren] }
+- { ayah: 29, subjects: [über den Koran nachdenken, Tadabbur, Koran verstehen statt nur lesen, gesegnetes Buch, Wozu ist der Koran da] }
+- { ayah: 31, subjects: [Pferde von Salomo, edle Rennpferde, Sulaiman und die Rosse, Vorführung am Abend] }
+- { ayah: 35, subjects: [Salomo bittet um ein Königreich, Dua von Sulaiman, al-Wahhab, Allah um Großes bitten] }
+- { ayah: 41, subjects: [Hiob klagt Allah sein Leid, Ayyub, Eyüp, ich leide schon lange, Krankheit als Prüfung] }
+- { ayah: 42, subjects: [Heilquelle von Hiob, kühles Wasser, Wie wurde Ayyub geheilt, Genesung] }
+- { ayah: 44, subjects: [Geduld von Hiob, Sabr von Ayyub, Eid von Hiob, einen Schwur nicht brechen] }
+- { ayah: 48, subjects: [Elischa, al-Yasa, Dhul-Kifl, weniger bekannte Propheten] }
+- { ayah: 72, subjects: [Erschaffung Adams, Geist wird eingehaucht, Engel verneigen sich vor Adam, Würde des ersten Menschen] }
+- { ayah: 76, subjects: [ich bin besser als er, Hochmut von Iblis, aus Feuer erschaffen, Warum verneigte sich der Teufel nicht, Stolz auf die Herkunft] }
+- { ayah: 82, subjects: [Schwur von Iblis, Teufel will alle verführen, Plan des Satans, Feind der Menschen] }

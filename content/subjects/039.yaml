@@ -1,0 +1,24 @@
+- { ayah: 2, subjects: [Aufrichtigkeit, Ichlas, reine Absicht, nur für Allah handeln] }
+- { ayah: 3, subjects: [Vermittler zwischen Mensch und Gott, Heiligenverehrung, Schirk, Braucht man Mittler zu Allah] }
+- { ayah: 5, subjects: [Nacht und Tag umwickeln einander, Ist die Erde rund, Wechsel von Tag und Nacht, Lauf von Sonne und Mond] }
+- { ayah: 6, subjects: [drei Finsternisse im Mutterleib, Gebärmutter, Entstehung des Kindes in Stufen, Menschheit aus einer Seele] }
+- { ayah: 9, subjects: [Sind Wissende und Unwissende gleich, Wert des Wissens, Bildung, Andacht in der Nacht, Ilim] }
+- { ayah: 10, subjects: [Lohn der Geduld ist grenzenlos, Sabr, Lohnt sich Geduld, ich muss viel aushalten, Belohnung ohne Maß] }
+- { ayah: 18, subjects: [zuhören und dem Besten folgen, kritisch abwägen, Verstand nutzen, Offenheit für guten Rat] }
+- { ayah: 21, subjects: [Quellen und Grundwasser, Pflanzen wachsen und welken, Herbst, Vergänglichkeit in der Natur] }
+- { ayah: 22, subjects: [Herz für den Islam geöffnet, Licht von Allah, hartes Herz, Weite der Brust] }
+- { ayah: 23, subjects: [Gänsehaut beim Koran, Koran macht das Herz weich, die schönste Botschaft, Wirkung der Rezitation] }
+- { ayah: 29, subjects: [Gleichnis vom Diener vieler Herren, es allen recht machen wollen, nur einem Herrn dienen, Tauhid befreit] }
+- { ayah: 30, subjects: [auch der Prophet stirbt, Tod von Muhammad, alle sind sterblich, niemand lebt ewig] }
+- { ayah: 36, subjects: [Genügt Allah nicht Seinem Diener, Alaisallahu bikafin abdah, Allah reicht mir, ich werde eingeschüchtert] }
+- { ayah: 38, subjects: [Hasbiyallah, Allah genügt mir, nur Allah wendet Schaden ab, Gottvertrauen] }
+- { ayah: 42, subjects: [Seele im Schlaf, Schlaf als kleiner Tod, Was passiert wenn wir schlafen, Allah nimmt die Seelen] }
+- { ayah: 44, subjects: [alle Fürsprache gehört Allah, Schafaa, Wen bittet man um Fürsprache, Fürbitte] }
+- { ayah: 53, subjects: [verzweifelt nicht an Allahs Barmherzigkeit, Allah vergibt alle Sünden, La taqnatu, ich habe zu viel gesündigt, Wird Allah mir verzeihen, ich habe Schuldgefühle, Hoffnung, ich fühle mich hoffnungslos, Ist es zu spät für Reue, zweite Chance, schlechtes Gewissen, Tauba] }
+- { ayah: 54, subjects: [zu Allah zurückkehren, Reue nicht aufschieben, Umkehr, Inaba] }
+- { ayah: 62, subjects: [Allah ist der Schöpfer aller Dinge, Wer hat alles erschaffen, al-Chaliq, Ursprung von allem] }
+- { ayah: 65, subjects: [Schirk macht Taten zunichte, Folgen der Beigesellung, verlorene Werke, Götzendienst] }
+- { ayah: 67, subjects: [Größe Allahs, Erde in Allahs Hand, Gott unterschätzen, Himmel in Seiner Rechten] }
+- { ayah: 68, subjects: [Posaune des Jüngsten Tages, Israfil, zwei Hornstöße, Sur, Wie endet die Welt] }
+- { ayah: 71, subjects: [Tore der Hölle, Wächter der Hölle, in Scharen nach Dschahannam, Cehennem] }
+- { ayah: 73, subjects: [Tore des Paradieses, Einzug in Dschanna, Engel begrüßen die Gläubigen, Cennet, Ankunft im Himmel] }

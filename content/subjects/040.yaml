@@ -1,0 +1,15 @@
+- { ayah: 3, subjects: [Allah vergibt Sünden und nimmt Reue an, Ghafir, Gnade und Strenge, Eigenschaften Allahs] }
+- { ayah: 7, subjects: [Engel beten für die Gläubigen, Träger des Throns, Fürbitte der Engel, Barmherzigkeit umfasst alles] }
+- { ayah: 8, subjects: [mit der Familie ins Paradies, Dua für Eltern und Ehepartner und Kinder, Wiedersehen in Dschanna, Gärten Eden] }
+- { ayah: 16, subjects: [Wem gehört heute die Herrschaft, al-Qahhar, nichts bleibt verborgen, Allah als König am Jüngsten Tag] }
+- { ayah: 19, subjects: [heimliche Blicke, Verrat der Augen, Allah kennt die Herzen, versteckte Absichten] }
+- { ayah: 28, subjects: [Gläubiger aus der Familie des Pharao, den Glauben geheim halten, heimlich Muslim sein, für Verfolgte eintreten] }
+- { ayah: 39, subjects: [das Leben ist vorübergehend, Jenseits als bleibende Heimat, Dunya und Achira, Durchreise] }
+- { ayah: 44, subjects: [ich überlasse meine Sache Allah, Ufawwidu amri ilallah, loslassen, alles in Gottes Hand legen, ich habe keine Kontrolle mehr] }
+- { ayah: 46, subjects: [Strafe im Grab, Adhab al-Qabr, Kabir azabı, Leute des Pharao vor dem Feuer] }
+- { ayah: 51, subjects: [Allah hilft im Diesseits und Jenseits, Beistand für die Gesandten, Sieg der Gläubigen, Zusage der Hilfe] }
+- { ayah: 57, subjects: [Größe des Universums, Kleinheit des Menschen, Kosmos, Erschaffung von Himmel und Erde] }
+- { ayah: 60, subjects: [ruft Mich an und Ich erhöre euch, Dua, Bittgebet, Erhört Allah meine Gebete, Uduni astadschib lakum, Allah um etwas bitten, Gebetserhörung] }
+- { ayah: 64, subjects: [Allah hat euch schön geformt, Aussehen des Menschen, Erde als Wohnort, Gestalt als Gabe] }
+- { ayah: 78, subjects: [Wie viele Propheten gab es, nicht erwähnte Gesandte, unbekannte Propheten, Wunder nur mit Allahs Erlaubnis] }
+- { ayah: 85, subjects: [zu später Glaube, Reue im letzten Moment, Glaube angesichts der Strafe, Wann nützt Umkehr nicht mehr] }

@@ -1,0 +1,14 @@
+- { ayah: 6, subjects: [Muhammad ist ein Mensch, Ist der Prophet göttlich, euer Gott ist ein einziger Gott, Menschlichkeit des Gesandten] }
+- { ayah: 11, subjects: [Himmel war Rauch, Urnebel, Anfang des Universums, Himmel und Erde gehorchen] }
+- { ayah: 12, subjects: [sieben Himmel, Aufbau des Kosmos, Sterne als Lampen, Schöpfungstage] }
+- { ayah: 21, subjects: [die Haut sagt aus, Körper als Zeuge, sprechende Glieder, Zeugen am Jüngsten Tag] }
+- { ayah: 30, subjects: [Istiqama, standhaft im Glauben bleiben, Engel trösten beim Sterben, fürchtet euch nicht und seid nicht traurig, ich habe Angst vor dem Tod, unser Herr ist Allah] }
+- { ayah: 33, subjects: [Dawa, zu Allah einladen, die besten Worte, sich zum Islam bekennen, Tebliğ] }
+- { ayah: 34, subjects: [Böses mit Gutem vergelten, aus Feinden werden Freunde, Feindesliebe, Konflikte lösen, jemand behandelt mich schlecht, Freundlichkeit gegen Hass, Wie gehe ich mit Feinden um] }
+- { ayah: 36, subjects: [Zuflucht vor dem Satan, Audhu billah, Euzu, ich spüre einen bösen Impuls, Versuchung widerstehen] }
+- { ayah: 37, subjects: [nicht Sonne und Mond anbeten, Sonnenkult, Schöpfer statt Schöpfung verehren, Niederwerfung nur vor Allah] }
+- { ayah: 39, subjects: [dürre Erde lebt durch Regen auf, Bild für die Auferweckung, neues Leben, Zeichen in der Natur] }
+- { ayah: 42, subjects: [Koran ist unverfälscht, Hat der Koran Fehler, Schutz der Offenbarung, Unfehlbarkeit des Korans] }
+- { ayah: 44, subjects: [Koran als Heilung und Führung, Warum ist der Koran auf Arabisch, Schifa, Sprache der Offenbarung] }
+- { ayah: 46, subjects: [Allah tut niemandem Unrecht, Ist Gott gerecht, Taten fallen auf einen zurück, Gutes nützt einem selbst] }
+- { ayah: 53, subjects: [Zeichen am Horizont und in euch selbst, Beweise für Gott, Koran und Wissenschaft, Woran erkenne ich die Wahrheit] }

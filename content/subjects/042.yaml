@@ -1,0 +1,22 @@
+- { ayah: 5, subjects: [Engel bitten für die Menschen um Vergebung, Lobpreis der Engel, Fürbitte für alle auf Erden, Erhabenheit Allahs] }
+- { ayah: 11, subjects: [nichts ist Ihm gleich, Laisa kamithlihi schai, Wie sieht Allah aus, Unvergleichlichkeit Gottes, Kann man sich Gott vorstellen, Gottesbild] }
+- { ayah: 13, subjects: [eine Religion aller Propheten, abrahamitische Religionen, spaltet euch nicht, gemeinsame Botschaft von Noah bis Jesus] }
+- { ayah: 15, subjects: [an alle offenbarten Bücher glauben, Allah ist unser und euer Herr, gerecht zu Andersgläubigen, uns unsere Werke und euch eure] }
+- { ayah: 19, subjects: [Allah ist gütig zu Seinen Dienern, al-Latif, sanfte Fürsorge, Kümmert sich Allah um mich] }
+- { ayah: 20, subjects: [Saat für das Jenseits, man erntet was man sät, Lebensziele, nur für die Dunya leben] }
+- { ayah: 23, subjects: [Liebe zu den Verwandten, Mawadda, Ahl al-Bait lieben, Prophet verlangt keinen Lohn] }
+- { ayah: 25, subjects: [Allah nimmt die Reue an, Wird meine Tauba angenommen, Fehler werden verziehen, Tövbe] }
+- { ayah: 27, subjects: [Warum macht Allah nicht alle reich, Versorgung im rechten Maß, Überfluss verführt, Weisheit hinter wenig Geld] }
+- { ayah: 28, subjects: [Regen nach der Verzweiflung, Hilfe wenn keiner mehr hofft, Dürre, ich habe die Hoffnung verloren] }
+- { ayah: 29, subjects: [Lebewesen in Himmeln und Erde, Gibt es außerirdisches Leben, Leben im All, Ausbreitung der Tiere] }
+- { ayah: 30, subjects: [Ursache von Unglück, Ist Leid eine Strafe, Folgen eigener Taten, Allah verzeiht vieles] }
+- { ayah: 37, subjects: [im Zorn vergeben, Wut beherrschen, ich bin wütend, große Sünden meiden] }
+- { ayah: 38, subjects: [Schura, Beratung, gemeinsam entscheiden, Demokratie und Mitbestimmung, Istişare] }
+- { ayah: 40, subjects: [Vergeltung oder Vergebung, Rache, Lohn für das Verzeihen, Versöhnung, Verhältnismäßigkeit] }
+- { ayah: 41, subjects: [Darf ich mich wehren, Recht des Opfers, mir wurde Unrecht getan, sich gegen Ungerechtigkeit verteidigen] }
+- { ayah: 42, subjects: [Schuld liegt beim Täter, Unterdrücker werden belangt, Zulm, Gewalt gegen Menschen] }
+- { ayah: 43, subjects: [Verzeihen ist Stärke, Geduld und Vergebung, innere Größe, mir fällt das Vergeben schwer] }
+- { ayah: 49, subjects: [Töchter und Söhne sind ein Geschenk, Junge oder Mädchen, Geschlecht des Babys, Geburt einer Tochter] }
+- { ayah: 50, subjects: [Unfruchtbarkeit, Kinderlosigkeit, Warum bekommen manche keine Kinder, Nachwuchs liegt in Allahs Hand] }
+- { ayah: 51, subjects: [Wie spricht Allah zu Menschen, Arten der Offenbarung, Wahy, Vahiy] }
+- { ayah: 52, subjects: [Koran als Licht, Offenbarung als Geist, Muhammad vor der Offenbarung, Führung zum geraden Weg] }

@@ -1,0 +1,13 @@
+- { ayah: 3, subjects: [arabischer Koran, Koran zum Verstehen, Sprache des Buches, Warum Arabisch] }
+- { ayah: 4, subjects: [Mutter des Buches, Umm al-Kitab, Urschrift des Korans, himmlisches Original] }
+- { ayah: 13, subjects: [Reisegebet, Dua für die Reise, Subhanalladhi sachchara lana hadha, Dua beim Autofahren, Bittgebet im Flugzeug, ich verreise] }
+- { ayah: 19, subjects: [Sind Engel weiblich, Geschlecht der Engel, Engel sind Diener Allahs, Irrglaube der Mekkaner] }
+- { ayah: 22, subjects: [den Vorfahren blind folgen, Tradition statt Wahrheit, Taqlid, Kultur und Religion] }
+- { ayah: 32, subjects: [Warum gibt es Arme und Reiche, soziale Unterschiede, Verteilung des Lebensunterhalts, Arbeitsteilung] }
+- { ayah: 36, subjects: [Qarin, Satan als ständiger Begleiter, Dhikr vernachlässigen, Folge der Gottvergessenheit] }
+- { ayah: 59, subjects: [Jesus ist nur ein Diener, Ist Jesus Gott, Isa als Beispiel für die Israeliten, Stellung Jesu] }
+- { ayah: 61, subjects: [Wiederkunft Jesu, Kommt Jesus zurück, Isa als Zeichen der Stunde, Endzeit] }
+- { ayah: 67, subjects: [wahre Freundschaft, Freunde am Jüngsten Tag, gute Freunde wählen, Freundschaft für Allah] }
+- { ayah: 70, subjects: [mit dem Ehepartner ins Paradies, Ehe im Jenseits, Sehe ich meinen Partner wieder, gemeinsame Freude in Dschanna] }
+- { ayah: 71, subjects: [im Paradies gibt es alles was man sich wünscht, Genüsse in Dschanna, goldene Schalen, ewiges Glück] }
+- { ayah: 77, subjects: [Malik, Wächter der Hölle, Engel des Höllenfeuers, Ist die Hölle ewig] }

@@ -1,0 +1,7 @@
+- { ayah: 3, subjects: [gesegnete Nacht, Lailat al-Qadr, Wann wurde der Koran herabgesandt, Nacht der Offenbarung] }
+- { ayah: 4, subjects: [Nacht in der alles entschieden wird, Bestimmung für das Jahr, Schicksalsnacht, weise Beschlüsse] }
+- { ayah: 10, subjects: [Rauch am Himmel, Duchan, Zeichen der Endzeit, Vorzeichen des Jüngsten Tages] }
+- { ayah: 29, subjects: [Himmel und Erde weinten nicht, Ende der Leute des Pharao, niemand trauert um Tyrannen, Untergang ohne Aufschub] }
+- { ayah: 43, subjects: [Zaqqum-Baum, Essen in der Hölle, Speise der Sünder, Zakkum] }
+- { ayah: 54, subjects: [Huris, Paradiesjungfrauen, Partner im Paradies, Hur al-Ain] }
+- { ayah: 56, subjects: [kein Tod im Paradies, ewiges Leben, Unsterblichkeit, man stirbt nur einmal] }

@@ -1,0 +1,7 @@
+- { ayah: 13, subjects: [Himmel und Erde im Dienst des Menschen, Ressourcen der Natur, über die Schöpfung nachdenken, Tafakkur] }
+- { ayah: 14, subjects: [Nichtgläubigen verzeihen, Nachsicht mit Andersdenkenden, Toleranz, Vergeltung Allah überlassen] }
+- { ayah: 18, subjects: [Scharia, Şeriat, vorgezeichneter Weg, Was bedeutet Scharia, göttliches Gesetz] }
+- { ayah: 21, subjects: [Werden Gute und Böse gleich behandelt, ausgleichende Gerechtigkeit, Lohnt es sich gut zu sein, Unterschied in Leben und Tod] }
+- { ayah: 23, subjects: [Begierde zum Gott machen, Hedonismus, versiegeltes Herz, dem Ego folgen] }
+- { ayah: 24, subjects: [Atheismus, es gibt nur dieses Leben, Materialisten, nach dem Tod kommt nichts, Leugner des Jenseits] }
+- { ayah: 29, subjects: [Buch der Taten, alles wird aufgeschrieben, Protokoll des Lebens, Amel defteri] }

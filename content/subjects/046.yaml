@@ -1,0 +1,8 @@
+- { ayah: 9, subjects: [Muhammad ist nicht der erste Gesandte, Kannte der Prophet die Zukunft, nur der Offenbarung folgen, Grenzen prophetischen Wissens] }
+- { ayah: 13, subjects: [keine Angst und keine Trauer, auf dem geraden Weg bleiben, Istiqama, Beständigkeit im Glauben] }
+- { ayah: 15, subjects: [Güte zu den Eltern, Schmerzen der Mutter bei Schwangerschaft und Geburt, vierzig Jahre alt werden, dreißig Monate Tragen und Stillen, Dua für rechtschaffene Nachkommen, Lebensmitte, Mutter] }
+- { ayah: 17, subjects: [respektlos zu den Eltern, Kind lehnt den Glauben ab, undankbare Kinder, Eltern flehen um den Glauben ihres Kindes] }
+- { ayah: 21, subjects: [Prophet Hud, Volk Ad, Sanddünen von al-Ahqaf, Warnung von Hud] }
+- { ayah: 24, subjects: [Wolke bringt Sturm statt Regen, Untergang des Volkes Ad, zerstörerischer Wind, trügerische Hoffnung] }
+- { ayah: 29, subjects: [Dschinn hören den Koran, gläubige Dschinn, Prophet und die Dschinn, Cin] }
+- { ayah: 35, subjects: [Geduld der entschlossenen Gesandten, Ulul Azm, durchhalten wie die Propheten, Leben wirkt wie eine Stunde] }

@@ -1,0 +1,12 @@
+- { ayah: 2, subjects: [Glaube an die Offenbarung Muhammads, Sünden werden getilgt, Allah bessert den inneren Zustand, Name Muhammad im Koran] }
+- { ayah: 4, subjects: [Kriegsgefangene, Freilassung oder Lösegeld, Regeln in der Schlacht, Nacken schlagen, Kriegsrecht] }
+- { ayah: 7, subjects: [helft Allah dann hilft Er euch, Einsatz für den Glauben, fester Stand, In tansurullaha yansurkum] }
+- { ayah: 15, subjects: [Flüsse aus Milch und Honig, Wie sieht das Paradies aus, Beschreibung von Dschanna, Wein im Paradies, Cennet] }
+- { ayah: 17, subjects: [Rechtleitung wächst, im Glauben vorankommen, Taqwa als Geschenk, Hidaya] }
+- { ayah: 18, subjects: [Vorzeichen der Stunde, Zeichen des Jüngsten Tages, Kıyamet alametleri, plötzliches Ende] }
+- { ayah: 19, subjects: [La ilaha illallah, Glaubensbekenntnis, Schahada, Wissen vor dem Handeln, für andere um Vergebung bitten] }
+- { ayah: 22, subjects: [Verwandtschaftsbande abbrechen, Kontaktabbruch in der Familie, Silat ar-Rahim, Familienstreit] }
+- { ayah: 24, subjects: [über den Koran nachsinnen, Schlösser auf den Herzen, Tadabbur, Koran ohne Verständnis lesen] }
+- { ayah: 25, subjects: [Abkehr vom Glauben, Apostasie, den Islam verlassen, Satan weckt falsche Hoffnung] }
+- { ayah: 31, subjects: [Prüfungen zeigen die Standhaften, Sinn von Prüfungen, Bewährung, Warum prüft Allah] }
+- { ayah: 38, subjects: [Geiz schadet einem selbst, Aufruf zum Spenden, Allah ist reich und ihr seid bedürftig, durch ein anderes Volk ersetzt werden] }

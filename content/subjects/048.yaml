@@ -1,0 +1,7 @@
+- { ayah: 1, subjects: [klarer Sieg, Inna fatahna laka fathan mubina, Vertrag von Hudaibiya, Fath, Fetih, Erfolg von Allah] }
+- { ayah: 4, subjects: [Sakina, innere Ruhe, Gelassenheit, Iman stärken, ich bin innerlich unruhig, Seelenfrieden, Kann Glaube zunehmen] }
+- { ayah: 10, subjects: [Treueid, Baia, Allahs Hand über ihren Händen, Wortbruch] }
+- { ayah: 17, subjects: [Befreiung für Kranke und Behinderte, Ausnahme vom Kampf, Blinde und Gehbehinderte, entschuldigt sein] }
+- { ayah: 18, subjects: [Treueid unter dem Baum, Baiat ar-Ridwan, Allah ist mit den Gefährten zufrieden, Sahaba in Hudaibiya] }
+- { ayah: 27, subjects: [Traum des Propheten wird wahr, Umra, Haare rasieren oder kürzen, Einzug in die heilige Moschee, Rückkehr nach Mekka] }
+- { ayah: 29, subjects: [Muhammad ist der Gesandte Allahs, Muhammadun Rasulullah, Gefährten des Propheten, Sahaba, Spur der Niederwerfung im Gesicht, barmherzig untereinander, Gleichnis in Tora und Evangelium] }
