@@ -1,0 +1,50 @@
+- { ayah: 8, subjects: [Waage am Jüngsten Tag, Mizan, Taten werden gewogen, schwere Waagschale] }
+- { ayah: 12, subjects: [Hochmut des Iblis, Warum warf sich Satan nicht nieder, aus Feuer und aus Lehm erschaffen, sich für etwas Besseres halten, Arroganz, Kibr] }
+- { ayah: 17, subjects: [Satan kommt von allen Seiten, Plan des Teufels, Wie verführt Schaitan die Menschen, Iblis lauert auf] }
+- { ayah: 20, subjects: [Satan flüstert Adam und Eva ein, Versuchung im Paradies, verbotener Baum, Versprechen der Unsterblichkeit] }
+- { ayah: 22, subjects: [Adam und Eva essen vom Baum, Sündenfall, Scham und Nacktheit, mit Blättern bedecken, War Eva allein schuld] }
+- { ayah: 23, subjects: [Dua von Adam und Eva, Rabbana zalamna anfusana, Reuegebet, Schuld eingestehen, Bitte um Vergebung, ich habe einen Fehler gemacht] }
+- { ayah: 26, subjects: [Kleidung, Blöße bedecken, Aura, Gewand der Gottesfurcht, Schamgefühl, innere Schönheit, Wozu dient Kleidung] }
+- { ayah: 27, subjects: [Satan sieht euch, Kann man Dschinn und Teufel sehen, unsichtbarer Feind, Verführung zur Schamlosigkeit] }
+- { ayah: 31, subjects: [esst und trinkt aber verschwendet nicht, maßvoll essen, Israf, Völlerei, gesunde Ernährung, Verschwendung, schöne Kleidung in der Moschee, Maß halten beim Konsum] }
+- { ayah: 32, subjects: [Ist Schmuck erlaubt, schöne Dinge genießen, sich schön kleiden, Lebensfreude] }
+- { ayah: 33, subjects: [Was ist haram, offene und heimliche Sünden, Schamlosigkeit, ohne Wissen über Allah reden] }
+- { ayah: 34, subjects: [jedes Volk hat seine Frist, Untergang von Völkern, festgesetzte Zeit, kein Aufschub] }
+- { ayah: 40, subjects: [Kamel durch das Nadelöhr, Tore des Himmels bleiben verschlossen, Hochmütige kommen nicht ins Paradies, Zeichen leugnen] }
+- { ayah: 43, subjects: [kein Groll im Paradies, Dank für die Rechtleitung, Worte der Paradiesbewohner, Alhamdulillahilladhi hadana] }
+- { ayah: 46, subjects: [Araf, die Höhen, Ort zwischen Paradies und Hölle, Trennwand im Jenseits] }
+- { ayah: 54, subjects: [Schöpfung in sechs Tagen, Wie entstand die Welt, Thron Allahs, Istiwa, Sonne Mond und Sterne, Erschaffung von Himmel und Erde] }
+- { ayah: 55, subjects: [Wie macht man Dua, demütig und leise bitten, Benehmen beim Bittgebet, im Stillen beten] }
+- { ayah: 56, subjects: [kein Unheil auf der Erde stiften, Umweltschutz, Schöpfung bewahren, Naturschutz und Nachhaltigkeit, zwischen Furcht und Hoffnung beten, Allahs Barmherzigkeit ist nahe] }
+- { ayah: 57, subjects: [Wind bringt Regenwolken, Regen als Barmherzigkeit, totes Land wird lebendig, Bild der Auferstehung, Wetter] }
+- { ayah: 65, subjects: [Prophet Hud, Volk Ad, Wer war Hud, Aufruf zum einen Gott] }
+- { ayah: 73, subjects: [Prophet Salih, Kamelstute, Volk Thamud, Semud, Kamel als Zeichen] }
+- { ayah: 80, subjects: [Prophet Lot, Volk von Lut, Sodom und Gomorra, Sünde von Lots Volk] }
+- { ayah: 81, subjects: [Homosexualität, Männer begehren Männer, gleichgeschlechtlicher Verkehr, schwul, Vorwurf Luts an sein Volk] }
+- { ayah: 85, subjects: [Prophet Schuaib, Volk von Madyan, Midian, ehrlicher Handel, Betrug bei Maß und Gewicht] }
+- { ayah: 96, subjects: [Segen, Baraka, Bereket, Segen durch Glauben und Gottesfurcht] }
+- { ayah: 107, subjects: [Stab wird zur Schlange, Wunder des Moses, Musa vor Pharao, Stock des Moses] }
+- { ayah: 117, subjects: [Moses und die Zauberer, Stab verschlingt das Blendwerk, Wettkampf mit den Magiern, Zauberer des Pharao] }
+- { ayah: 126, subjects: [Dua der bekehrten Zauberer, Bitte um Geduld, standhaft unter Verfolgung, im Glauben treu bleiben] }
+- { ayah: 128, subjects: [das gute Ende gehört den Gottesfürchtigen, Geduld unter Unterdrückung, Moses ermutigt sein Volk, die Erde gehört Allah] }
+- { ayah: 133, subjects: [Plagen Ägyptens, Heuschrecken Frösche und Blut, Flut und Läuse, Strafen für Pharaos Volk] }
+- { ayah: 142, subjects: [Moses vierzig Nächte auf dem Berg, Sinai, Aaron als Stellvertreter, Harun] }
+- { ayah: 143, subjects: [Moses will Gott sehen, der Berg zerfällt, Kann man Allah sehen, Musa wird ohnmächtig, Berg Sinai] }
+- { ayah: 145, subjects: [Gesetzestafeln, Moses empfängt die Gebote, Tafeln des Musa, Offenbarung der Tora] }
+- { ayah: 148, subjects: [goldenes Kalb, Götzendienst der Israeliten, Kalb aus Schmuck, Anbetung des Kalbes] }
+- { ayah: 151, subjects: [Dua für Geschwister, Moses betet für seinen Bruder, Barmherzigster der Barmherzigen, Vergebung für Musa und Harun] }
+- { ayah: 156, subjects: [Meine Barmherzigkeit umfasst alles, Wie groß ist Allahs Barmherzigkeit, Rahma, Rahmet, grenzenlose Gnade] }
+- { ayah: 157, subjects: [Muhammad in Tora und Evangelium, Wird Mohammed in der Bibel angekündigt, Konnte der Prophet lesen und schreiben, Ummi, Gutes ist erlaubt und Schlechtes verboten] }
+- { ayah: 158, subjects: [Prophet für alle Menschen, universale Botschaft, Ist der Islam nur für Araber, Muhammad folgen] }
+- { ayah: 163, subjects: [Fischer am Sabbat, Stadt am Meer, Sabbatbrecher, Prüfung mit den Fischen] }
+- { ayah: 172, subjects: [Urvertrag, Bin Ich nicht euer Herr, Bund der Seelen, Mithaq, Fitra, Bezm-i Elest, Zeugnis vor der Geburt] }
+- { ayah: 176, subjects: [Gleichnis vom hechelnden Hund, den Gelüsten folgen, Wissen ohne Handeln, am Irdischen hängen] }
+- { ayah: 179, subjects: [Herzen die nicht verstehen, Augen die nicht sehen, Achtlosigkeit, Ghafla, Menschen wie Vieh] }
+- { ayah: 180, subjects: [die schönsten Namen Allahs, 99 Namen, Asma al-Husna, Esmaül Hüsna, Allah mit Seinen Namen anrufen] }
+- { ayah: 187, subjects: [Wann ist der Jüngste Tag, Zeitpunkt des Weltuntergangs, nur Allah kennt die Stunde, Qiyama, Kiyamet, Ende der Welt] }
+- { ayah: 188, subjects: [Kannte der Prophet die Zukunft, Wissen über das Verborgene, Zukunft vorhersagen, Muhammad ist nur ein Warner] }
+- { ayah: 189, subjects: [Schwangerschaft, Dua werdender Eltern, ich bin schwanger, Bitte um ein gesundes Kind, Ruhe beim Ehepartner finden] }
+- { ayah: 199, subjects: [Nachsicht üben, Unwissende ignorieren, sich nicht provozieren lassen, guter Charakter, Akhlaq, Umgang mit schwierigen Menschen] }
+- { ayah: 200, subjects: [Einflüsterungen, Waswas, Vesvese, Schutz vor Satan, Zuflucht bei Allah suchen, ich habe schlechte Gedanken] }
+- { ayah: 204, subjects: [dem Koran zuhören, bei der Rezitation schweigen, Koran hören, Respekt bei der Lesung] }
+- { ayah: 205, subjects: [Dhikr am Morgen und Abend, Adhkar, leise an Allah denken, Achtsamkeit, stilles Gedenken] }

@@ -1,0 +1,20 @@
+- { ayah: 1, subjects: [Kriegsbeute, Anfal, Wem gehört die Beute, Streit untereinander beilegen] }
+- { ayah: 2, subjects: [wahre Gläubige, Woran erkennt man einen Gläubigen, Iman stärken, Herz bebt bei Allahs Namen, der Koran mehrt den Glauben, Mumin] }
+- { ayah: 9, subjects: [Engel helfen bei Badr, tausend Engel, Hilferuf wird erhört, Schlacht von Badr] }
+- { ayah: 12, subjects: [Engel festigen die Kämpfer bei Badr, Schrecken in den Herzen der Gegner, schlagt auf die Nacken, Kampfvers] }
+- { ayah: 17, subjects: [nicht du hast geworfen sondern Allah, Wurf des Propheten bei Badr, der Sieg ist Allahs Werk, Allahs Wirken im Handeln] }
+- { ayah: 24, subjects: [Allah steht zwischen dem Menschen und seinem Herzen, Ruf zu dem was Leben gibt, auf Allahs Ruf antworten, Allah wendet die Herzen] }
+- { ayah: 27, subjects: [Vertrauen missbrauchen, Verrat, Vertrauensbruch, Amana, Treue] }
+- { ayah: 28, subjects: [Besitz und Kinder sind eine Prüfung, Reichtum als Versuchung, Fitna, Geld und Familie] }
+- { ayah: 29, subjects: [Unterscheidungskraft, Furqan, Richtig und Falsch erkennen, Früchte der Taqwa, Klarheit] }
+- { ayah: 30, subjects: [Allah ist der beste Planer, sie schmieden Pläne und Allah plant, Mordkomplott gegen den Propheten, Intrigen, Verschwörung der Quraisch] }
+- { ayah: 33, subjects: [Istighfar schützt vor Strafe, Wirkung der Bitte um Vergebung, Gegenwart des Propheten, Allah straft keine Bittenden] }
+- { ayah: 38, subjects: [frühere Sünden werden vergeben, Neuanfang durch den Islam, Vergangenheit von Konvertiten, Feindschaft beenden] }
+- { ayah: 41, subjects: [Fünftel der Beute, Khums, Verteilung der Kriegsbeute, Ghanima] }
+- { ayah: 46, subjects: [streitet nicht miteinander, Uneinigkeit macht schwach, Streit unter Muslimen, zusammenhalten] }
+- { ayah: 53, subjects: [Warum gehen Segnungen verloren, Allah entzieht keine Gunst ohne Grund, innerer Wandel eines Volkes, Gaben bewahren] }
+- { ayah: 60, subjects: [Rüstung, Abschreckung, Verteidigungsbereitschaft, militärische Stärke] }
+- { ayah: 61, subjects: [Frieden schließen, Friedensangebot annehmen, Waffenstillstand, Frieden statt Krieg, Ist der Islam friedlich] }
+- { ayah: 63, subjects: [Allah verbindet die Herzen, Zuneigung kann man nicht kaufen, Verbundenheit, Eintracht unter Gläubigen] }
+- { ayah: 70, subjects: [Kriegsgefangene, Umgang mit Gefangenen, Allah gibt Besseres als das Genommene, Gutes im Herzen] }
+- { ayah: 74, subjects: [Geflüchtete aufnehmen, Muhadschirun und Ansar, Zuflucht gewähren, Flüchtlingen helfen] }

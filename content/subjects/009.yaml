@@ -1,0 +1,31 @@
+- { ayah: 4, subjects: [Verträge mit Nichtmuslimen einhalten, Vertragstreue, Friedensvertrag erfüllen, treue Bündnispartner] }
+- { ayah: 5, subjects: [Schwertvers, tötet die Götzendiener, Ablauf der Schutzmonate, Kampf gegen vertragsbrüchige Stämme, Ruft der Koran zur Gewalt auf] }
+- { ayah: 6, subjects: [Asyl, Schutz gewähren, sicheres Geleit, Schutzsuchende, Schutz für Nichtmuslime] }
+- { ayah: 18, subjects: [Moschee besuchen, Moscheen bauen und pflegen, Masdschid, Cami, Häuser Allahs beleben] }
+- { ayah: 24, subjects: [Allah mehr lieben als Familie und Besitz, Prioritäten im Leben, Liebe zum Gesandten, am Weltlichen hängen] }
+- { ayah: 28, subjects: [Dürfen Nichtmuslime nach Mekka, Zutritt zur heiligen Moschee, Götzendiener und die Kaaba, Masdschid al-Haram] }
+- { ayah: 29, subjects: [Dschizya, Kopfsteuer, Tribut, Kampf gegen Leute der Schrift, Dhimmi] }
+- { ayah: 30, subjects: [Esra als Sohn Gottes, Uzair, Messias als Sohn Gottes, Kritik an der Gottessohnschaft] }
+- { ayah: 31, subjects: [Gelehrte zu Herren nehmen, blinder Gehorsam gegenüber Geistlichen, Personenkult, Rabbiner und Mönche] }
+- { ayah: 32, subjects: [Allahs Licht auslöschen, Allah vollendet Sein Licht, die Wahrheit lässt sich nicht unterdrücken, Widerstand gegen den Islam] }
+- { ayah: 34, subjects: [Gold und Silber horten, Geld anhäufen, Habgier, Zakat nicht zahlen, Bereicherung mit Religion] }
+- { ayah: 36, subjects: [zwölf Monate, vier heilige Monate, islamischer Kalender, Muharram und Radschab, Mondjahr] }
+- { ayah: 40, subjects: [sei nicht traurig Allah ist mit uns, La tahzan, Höhle Thaur, Abu Bakr, Hidschra des Propheten, Hicret, Flucht aus Mekka, Sakina, ich bin traurig, ich habe Angst, Allah ist bei dir] }
+- { ayah: 51, subjects: [uns trifft nur was Allah bestimmt hat, Schicksal, Vorherbestimmung, Qadar, Kader, Kismet, Tawakkul, ich habe Angst vor der Zukunft, Gelassenheit, ich mache mir Sorgen] }
+- { ayah: 60, subjects: [Wer bekommt Zakat, acht Empfänger der Zakat, Zekat, Armensteuer, Pflichtabgabe, Hilfe für Arme und Verschuldete, Almosen verteilen] }
+- { ayah: 65, subjects: [Witze über die Religion, über Allah und den Propheten spotten, Blasphemie, Ausrede es war nur Spaß] }
+- { ayah: 71, subjects: [gläubige Männer und Frauen unterstützen einander, Gleichberechtigung, Rolle der Frau in der Gemeinschaft, gemeinsame Verantwortung, füreinander einstehen] }
+- { ayah: 72, subjects: [Allahs Wohlgefallen, Ridwan, Gärten von Eden, Wohnungen im Paradies, größte Belohnung] }
+- { ayah: 91, subjects: [Schwache und Kranke sind entschuldigt, Befreiung vom Feldzug, keine Schuld bei Unvermögen, aufrichtige Absicht genügt] }
+- { ayah: 100, subjects: [Gefährten des Propheten, Sahaba, die ersten Muslime, Muhadschirun und Ansar, Salaf] }
+- { ayah: 102, subjects: [Sünden eingestehen, gute und schlechte Taten vermischt, Hoffnung auf Vergebung, ich bin kein perfekter Muslim] }
+- { ayah: 103, subjects: [Zakat reinigt, Sinn der Zakat, Läuterung durch Spenden, für Spender beten] }
+- { ayah: 104, subjects: [Allah nimmt die Reue an, at-Tawwab, Wird meine Tauba angenommen, Allah nimmt Almosen entgegen] }
+- { ayah: 108, subjects: [Moschee von Quba, Allah liebt die sich Reinigenden, Sauberkeit, Körperpflege, Tahara] }
+- { ayah: 111, subjects: [Leben und Besitz für das Paradies, Handel mit Allah, Kampf auf Allahs Weg, Versprechen in Tora Evangelium und Koran] }
+- { ayah: 113, subjects: [Vergebung für Götzendiener erbitten, Darf man für verstorbene Nichtmuslime beten, Fürbitte für ungläubige Verwandte, Grenzen der Fürbitte] }
+- { ayah: 118, subjects: [die drei Zurückgebliebenen, Kab ibn Malik, Reue nach Tabuk, keine Zuflucht außer bei Allah, die Erde wird eng, meine Schuld bedrückt mich] }
+- { ayah: 119, subjects: [seid mit den Wahrhaftigen, Ehrlichkeit, die Wahrheit sagen, Aufrichtigkeit, Sidq, ehrliche Freunde] }
+- { ayah: 122, subjects: [Religion studieren, islamisches Wissen erwerben, Fiqh, Wissen weitergeben, Ausbildung von Gelehrten] }
+- { ayah: 128, subjects: [Mitgefühl des Propheten, Charakter Muhammads, Liebe des Propheten zu seiner Umma, Fürsorge, Empathie] }
+- { ayah: 129, subjects: [Hasbiyallah, Allah genügt mir, auf Allah vertrauen, Herr des gewaltigen Thrones, alle wenden sich von mir ab, ich fühle mich im Stich gelassen] }

@@ -1,0 +1,21 @@
+- { ayah: 5, subjects: [Sonne und Mond, Mondphasen, Zeitrechnung, Sonnenlicht und Mondlicht, Kalender, Astronomie] }
+- { ayah: 10, subjects: [Gruß im Paradies, Lobpreis der Paradiesbewohner, Subhanakallahumma, Abschluss des Bittgebets] }
+- { ayah: 12, subjects: [nur in der Not beten, Allah nach der Rettung vergessen, Undankbarkeit, Gott in guten Zeiten vergessen] }
+- { ayah: 15, subjects: [Hat Muhammad den Koran verändert, der Prophet folgt nur der Offenbarung, Forderung nach einem anderen Koran, Darf man den Koran ändern] }
+- { ayah: 22, subjects: [Sturm auf dem Meer, Seenot, Stoßgebet in Gefahr, Schiffsreise] }
+- { ayah: 24, subjects: [Gleichnis vom irdischen Leben, Vergänglichkeit, blühendes Feld wird abgemäht, Illusion der Kontrolle] }
+- { ayah: 25, subjects: [Haus des Friedens, Dar as-Salam, Einladung ins Paradies, Allah ruft zum Frieden] }
+- { ayah: 26, subjects: [das Beste und noch mehr, Lohn für Ihsan, Allah im Paradies schauen, Belohnung guter Menschen] }
+- { ayah: 41, subjects: [mir mein Tun und euch euer Tun, Umgang mit Ablehnung, leben und leben lassen, jeder verantwortet seine Taten] }
+- { ayah: 44, subjects: [Allah tut niemandem Unrecht, Ist Allah ungerecht, Gerechtigkeit Gottes, Unrecht geht vom Menschen aus] }
+- { ayah: 57, subjects: [Heilung für die Herzen, Koran als Heilung, Schifa, Trost im Koran, seelischer Schmerz, mein Herz ist verletzt] }
+- { ayah: 58, subjects: [Freude über Allahs Gnade, wahres Glück, Grund zur Freude, besser als Reichtum, ich bin glücklich] }
+- { ayah: 61, subjects: [Allah sieht alles, nichts entgeht Allah, Atom und kleinste Teilchen, Allah ist Zeuge jeder Tat] }
+- { ayah: 62, subjects: [Freunde Allahs, Auliya, Evliya, keine Angst und keine Trauer, Gottesfreunde] }
+- { ayah: 65, subjects: [lass dich von ihren Worten nicht betrüben, Gerede der Leute, andere reden schlecht über mich, Kränkung, alle Ehre gehört Allah] }
+- { ayah: 81, subjects: [Allah macht Zauber zunichte, Schutz vor Magie, Sihr aufheben, Ruqya, Moses gegen die Zauberer] }
+- { ayah: 90, subjects: [Pharao ertrinkt, Firaun, Firavun, zu späte Reue des Pharao, Durchzug durch das Meer] }
+- { ayah: 92, subjects: [Leichnam des Pharao, Mumie, Körper als Zeichen bewahrt, Mahnung für die Nachwelt] }
+- { ayah: 98, subjects: [Volk des Jona, Yunus, Ninive, eine Stadt bereut, abgewendete Strafe] }
+- { ayah: 99, subjects: [niemanden zum Glauben zwingen, Warum glauben nicht alle Menschen, Glaubensfreiheit, freier Wille, Zwangsbekehrung] }
+- { ayah: 107, subjects: [niemand kann Allahs Gunst aufhalten, nur Allah nimmt das Unglück weg, was Allah dir geben will erreicht dich, Nasib, ich stecke in einer Notlage] }

@@ -1,0 +1,26 @@
+- { ayah: 3, subjects: [Nutzen von Istighfar, gutes Leben durch Reue, um Vergebung bitten und umkehren, Tövbe] }
+- { ayah: 6, subjects: [Allah versorgt jedes Lebewesen, Rizq, Rizik, Lebensunterhalt, ich habe Geldsorgen, Existenzangst, ich habe meine Arbeit verloren, Nahrung der Tiere] }
+- { ayah: 7, subjects: [Thron auf dem Wasser, sechs Schöpfungstage, Warum wurde die Welt erschaffen, das Leben als Prüfung] }
+- { ayah: 13, subjects: [bringt zehn Suren, Hat Muhammad den Koran erfunden, Vorwurf der Fälschung, Herausforderung an die Zweifler] }
+- { ayah: 15, subjects: [nur für das Diesseits leben, weltlicher Erfolg, Lohn nur in dieser Welt, Streben nach Glanz] }
+- { ayah: 37, subjects: [Arche Noah, Nuh baut das Schiff, Bau der Arche, Auftrag an Noah] }
+- { ayah: 40, subjects: [Sintflut, von jeder Tierart ein Paar, Tiere auf der Arche, Noah und die große Flut, Tufan] }
+- { ayah: 41, subjects: [Dua beim Einsteigen, Bismillahi madschraha, Reisegebet Noahs, Fahrt der Arche, Bittgebet auf dem Schiff] }
+- { ayah: 42, subjects: [Noahs Sohn, Sohn steigt nicht in die Arche, Vater ruft sein Kind zum Glauben, Wellen wie Berge] }
+- { ayah: 44, subjects: [Ende der Sintflut, Berg Dschudi, Cudi, Wo landete die Arche, Erde verschlucke dein Wasser] }
+- { ayah: 46, subjects: [Abstammung rettet nicht, Noah bittet für seinen Sohn, Glaube zählt mehr als Verwandtschaft, ungläubiges Kind eines Propheten] }
+- { ayah: 52, subjects: [Regen durch Istighfar, Kraft durch Reue, Hud ruft zur Umkehr, Bitte um Vergebung bei Dürre] }
+- { ayah: 56, subjects: [Gottvertrauen des Hud, Allah hält jedes Wesen in der Hand, Tawakkaltu alallah, Allah hat die Kontrolle] }
+- { ayah: 69, subjects: [Gastfreundschaft, Gäste bewirten, Engel besuchen Abraham, Ibrahim und das gebratene Kalb] }
+- { ayah: 71, subjects: [Sara lacht, Ankündigung Isaaks, Frau Abrahams, Kind im hohen Alter, Ishaq und Yaqub] }
+- { ayah: 81, subjects: [Lots Frau, Flucht Luts bei Nacht, nicht zurückblicken, Engel retten Lot] }
+- { ayah: 82, subjects: [Untergang von Sodom, Steinregen, Strafe für Luts Volk, umgestürzte Stadt] }
+- { ayah: 85, subjects: [volles Maß und Gewicht, Kunden nicht betrügen, Wirtschaftsethik, Mahnung Schuaibs] }
+- { ayah: 88, subjects: [Erfolg kommt nur von Allah, Taufiq, Wa ma taufiqi illa billah, sein Bestes geben, Verbesserung anstreben, ich hoffe auf gutes Gelingen] }
+- { ayah: 90, subjects: [Allah ist liebevoll, al-Wadud, Liebe Gottes, zu Allah zurückkehren] }
+- { ayah: 112, subjects: [Istiqama, geradlinig bleiben, Beständigkeit im Glauben, sei aufrecht wie dir befohlen wurde] }
+- { ayah: 113, subjects: [Unterdrücker nicht unterstützen, Nähe zu Tyrannen, Mitschuld am Unrecht, Komplizenschaft] }
+- { ayah: 114, subjects: [gute Taten löschen schlechte Taten, Gebet tilgt Sünden, Gebetszeiten, Wie mache ich Sünden wieder gut, morgens und abends beten] }
+- { ayah: 115, subjects: [Geduld wird belohnt, keine Mühe ist umsonst, Lohn geht nicht verloren, niemand sieht meine Mühe] }
+- { ayah: 118, subjects: [Warum sind Menschen verschieden, Meinungsvielfalt, Uneinigkeit der Menschen, keine einheitliche Gemeinschaft] }
+- { ayah: 120, subjects: [Wozu dienen die Prophetengeschichten, das Herz festigen, aus Geschichten Kraft schöpfen, Berichte über die Gesandten] }

@@ -1,0 +1,29 @@
+- { ayah: 2, subjects: [arabischer Koran, Warum ist der Koran auf Arabisch, Sprache des Korans, den Koran verstehen] }
+- { ayah: 3, subjects: [die schönste Geschichte, Geschichte von Josef, Prophet Yusuf, Ahsan al-Qasas] }
+- { ayah: 4, subjects: [Josefs Traum, elf Sterne Sonne und Mond, Yusuf erzählt seinem Vater, wahre Träume] }
+- { ayah: 5, subjects: [Träume nicht jedem erzählen, sich vor Neidern schützen, Rat Jakobs, Gutes für sich behalten] }
+- { ayah: 8, subjects: [Eifersucht unter Geschwistern, Neid der Brüder Josefs, Lieblingskind, Geschwisterstreit] }
+- { ayah: 15, subjects: [Josef im Brunnen, Brüder werfen Yusuf in den Brunnen, von der Familie verraten, Allahs Zuspruch in der Tiefe] }
+- { ayah: 18, subjects: [schöne Geduld, Sabrun dschamil, Hemd mit falschem Blut, Lüge vom Wolf, Geduld Jakobs, ich wurde belogen] }
+- { ayah: 21, subjects: [Josef wird nach Ägypten verkauft, Potifar, Yusuf im Haus des Aziz, Allahs Plan setzt sich durch] }
+- { ayah: 23, subjects: [Josef und die Frau des Aziz, Zulaikha, Verführung, der Versuchung widerstehen, Keuschheit, Nein zum Ehebruch] }
+- { ayah: 26, subjects: [zerrissenes Hemd, Beweis für Josefs Unschuld, zu Unrecht beschuldigt, Indizien prüfen] }
+- { ayah: 31, subjects: [Schönheit Josefs, Gastmahl der Frauen, Yusuf schön wie ein Engel, Frauen der Stadt staunen] }
+- { ayah: 33, subjects: [lieber Gefängnis als Sünde, Dua gegen Versuchung, Josef im Gefängnis, ich kämpfe gegen eine Versuchung] }
+- { ayah: 36, subjects: [Träume der zwei Gefangenen, Traumdeutung, Yusuf und die Mitgefangenen, Mundschenk und Bäcker] }
+- { ayah: 43, subjects: [Traum des Königs, sieben fette und sieben magere Kühe, sieben Ähren, Träume deuten] }
+- { ayah: 47, subjects: [Vorräte anlegen, für schlechte Zeiten sparen, Vorsorge, Josefs Plan gegen die Hungersnot, sieben Jahre säen] }
+- { ayah: 53, subjects: [Nafs, Nefis, die Seele treibt zum Bösen, Ego, innerer Schweinehund, Triebe, ich kämpfe mit meinen Schwächen] }
+- { ayah: 55, subjects: [Josef verwaltet die Kornspeicher, sich um ein Amt bewerben, Kompetenz im Beruf, Verantwortung übernehmen] }
+- { ayah: 64, subjects: [Allah ist der beste Hüter, Kinder Allah anvertrauen, ich sorge mich um mein Kind, Jakob und Benjamin] }
+- { ayah: 67, subjects: [durch verschiedene Tore eintreten, Vorsicht und Gottvertrauen, Vorkehrungen treffen, böser Blick, Nazar] }
+- { ayah: 84, subjects: [Jakobs Trauer um Josef, blind vor Kummer, Darf man weinen und trauern, ich vermisse jemanden, Sehnsucht] }
+- { ayah: 86, subjects: [ich klage meinen Kummer nur Allah, Traurigkeit, Allah das Herz ausschütten, ich bin traurig, ich bin deprimiert, niemand versteht meinen Schmerz, Klage Yaqubs, ich habe großen Kummer] }
+- { ayah: 87, subjects: [Hoffnung nicht aufgeben, nicht an Allahs Erbarmen verzweifeln, ich bin verzweifelt, ich habe keine Hoffnung mehr, Hoffnungslosigkeit, Zuversicht] }
+- { ayah: 90, subjects: [Josef gibt sich zu erkennen, Wiedersehen mit den Brüdern, Geduld zahlt sich aus, Lohn für Taqwa und Sabr] }
+- { ayah: 92, subjects: [Josef vergibt seinen Brüdern, der Familie verzeihen, keine Vorwürfe machen, Versöhnung unter Geschwistern, Großmut] }
+- { ayah: 96, subjects: [Jakob kann wieder sehen, Hemd Josefs, Heilung der Blindheit, frohe Nachricht für Yaqub] }
+- { ayah: 100, subjects: [Josefs Traum erfüllt sich, Familie wieder vereint, gutes Ende nach langem Leid, Allahs feine Fügung] }
+- { ayah: 101, subjects: [Dua Yusufs, Bitte um ein gutes Ende, Tawaffani musliman, zu den Rechtschaffenen gehören, Demut im Erfolg] }
+- { ayah: 108, subjects: [zu Allah rufen, Dawa mit Wissen, Weg des Propheten, Basira] }
+- { ayah: 111, subjects: [Lehren aus den Geschichten, aus der Vergangenheit lernen, der Koran ist nicht erfunden, Ibra] }
