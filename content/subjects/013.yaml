@@ -1,0 +1,15 @@
+- { ayah: 2, subjects: [Himmel ohne Säulen, Lauf von Sonne und Mond, Ordnung des Kosmos, Allah lenkt alles] }
+- { ayah: 3, subjects: [Berge und Flüsse, ausgebreitete Erde, Früchte in Paaren, Zeichen in der Landschaft] }
+- { ayah: 4, subjects: [Vielfalt der Pflanzen, gleiches Wasser und verschiedene Früchte, Weinstöcke und Palmen, Artenvielfalt] }
+- { ayah: 8, subjects: [Allah kennt das Ungeborene, Schwangerschaft, Gebärmutter, alles hat sein Maß] }
+- { ayah: 11, subjects: [Allah ändert die Lage eines Volkes erst wenn es sich ändert, Veränderung beginnt bei dir, an sich arbeiten, das eigene Leben ändern, Eigeninitiative, Schutzengel, Engel beschützen den Menschen, persönliche Entwicklung] }
+- { ayah: 13, subjects: [Donner preist Allah, Gewitter, Blitz und Donner, Unwetter] }
+- { ayah: 17, subjects: [Gleichnis vom Schaum, Wahrheit und Falschheit, was den Menschen nützt bleibt, das Falsche vergeht] }
+- { ayah: 21, subjects: [Verwandtschaftsbande pflegen, Kontakt zur Familie halten, Silat ar-Rahim, Bindungen bewahren] }
+- { ayah: 22, subjects: [Böses mit Gutem abwehren, Geduld um Allahs willen, heimlich und offen spenden, Eigenschaften der Verständigen] }
+- { ayah: 23, subjects: [Familie im Paradies, Sehe ich meine Angehörigen wieder, Wiedersehen nach dem Tod, mit Eltern Ehepartner und Kindern vereint, ich vermisse meine Verstorbenen] }
+- { ayah: 24, subjects: [Gruß der Engel im Paradies, Friede mit euch für eure Geduld, Lohn der Geduldigen, Empfang in Dschanna] }
+- { ayah: 26, subjects: [Allah gibt reichlich oder knapp, Verteilung des Rizq, Reichtum und Armut, vergänglicher Genuss] }
+- { ayah: 28, subjects: [im Gedenken Allahs finden die Herzen Ruhe, innerer Frieden, innere Ruhe, Dhikr, Zikir, ich bin unruhig, ich habe Angst, ich bin gestresst, Wie finde ich Ruhe, Seelenfrieden, Herz beruhigen, Panik und Nervosität, ich grüble zu viel] }
+- { ayah: 35, subjects: [Beschreibung des Paradieses, ewige Früchte und Schatten, Flüsse in Dschanna, Wie ist das Paradies] }
+- { ayah: 39, subjects: [Allah löscht und bestätigt, Kann sich das Schicksal ändern, Mutter des Buches, Umm al-Kitab, Urschrift] }

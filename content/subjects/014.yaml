@@ -1,0 +1,17 @@
+- { ayah: 1, subjects: [Wozu wurde der Koran offenbart, aus der Finsternis zum Licht, Zweck der Offenbarung, Koran als Wegweiser] }
+- { ayah: 4, subjects: [Gesandte in der Sprache ihres Volkes, Muttersprache, verständlich erklären, Sprachen der Propheten] }
+- { ayah: 7, subjects: [Dankbarkeit, wenn ihr dankbar seid gebe Ich euch mehr, Schukr, Şükür, Allah danken, Warum soll man dankbar sein, Segen vermehren, Undankbarkeit] }
+- { ayah: 10, subjects: [Gibt es einen Zweifel an Allah, Existenz Gottes, Gibt es Gott, Antwort an Zweifler] }
+- { ayah: 12, subjects: [Warum auf Allah vertrauen, Kränkungen geduldig ertragen, Tawakkul, Tevekkül] }
+- { ayah: 18, subjects: [Taten wie Asche im Wind, wertlose Werke, Taten ohne Glauben, Gleichnis von der Asche] }
+- { ayah: 22, subjects: [Rede Satans am Jüngsten Tag, Hat der Teufel Macht über uns, Schaitan bricht sein Versprechen, dem Teufel die Schuld geben] }
+- { ayah: 24, subjects: [ein gutes Wort ist wie ein guter Baum, Kalima tayyiba, Kraft der Worte, feste Wurzeln, Gleichnis vom Baum] }
+- { ayah: 27, subjects: [Allah festigt die Gläubigen, das feste Wort, Befragung im Grab, Standhaftigkeit im Glauben] }
+- { ayah: 34, subjects: [Allahs Gaben sind nicht zu zählen, unzählige Segnungen, der Mensch ist undankbar, Allah gibt worum man bittet] }
+- { ayah: 35, subjects: [Abrahams Dua für Mekka, Bitte um Sicherheit, Kinder vor Götzendienst bewahren, sichere Stadt] }
+- { ayah: 37, subjects: [Hagar und Ismael, Hadschar, Tal ohne Pflanzen, Abraham lässt seine Familie in Mekka, Anfänge Mekkas] }
+- { ayah: 39, subjects: [Dank für Kinder, spätes Elternglück, Ismael und Isaak, Söhne Abrahams, erfüllter Kinderwunsch] }
+- { ayah: 40, subjects: [Dua für die Kinder, Bitte um Beständigkeit im Gebet, Rabbi dschalni muqimas salah, ich möchte regelmäßig beten, Kinder zum Gebet erziehen] }
+- { ayah: 41, subjects: [Dua für die Eltern, Vergebung für Mutter und Vater, Rabbanaghfirli, Rabbenağfirli, für verstorbene Eltern beten, Bittgebet für alle Gläubigen] }
+- { ayah: 42, subjects: [Allah übersieht kein Unrecht, Warum bleiben Tyrannen ungestraft, Unterdrücker, Zulm, Ungerechtigkeit in der Welt, Aufschub für Täter] }
+- { ayah: 48, subjects: [neue Erde und neuer Himmel, Verwandlung der Welt, Was geschieht mit der Erde am Jüngsten Tag, alle treten vor Allah] }

@@ -1,0 +1,20 @@
+- { ayah: 9, subjects: [Allah bewahrt den Koran, Wurde der Koran verändert, unverfälschter Koran, Schutz vor Verfälschung, Erhaltung der Offenbarung] }
+- { ayah: 16, subjects: [Sternbilder, geschmückter Himmel, Sternenhimmel, Burudsch] }
+- { ayah: 21, subjects: [Schatzkammern Allahs, alles kommt in bestimmtem Maß, unerschöpfliche Vorräte, bemessene Versorgung] }
+- { ayah: 22, subjects: [befruchtende Winde, Bestäubung, Regen und Trinkwasser, Wasservorrat] }
+- { ayah: 26, subjects: [Mensch aus Lehm, Woraus wurde der Mensch erschaffen, Ton und Schlamm, Erschaffung Adams] }
+- { ayah: 27, subjects: [Dschinn, Jinn, Cin, Woraus sind Dschinn erschaffen, Wesen aus Feuer, Geister] }
+- { ayah: 29, subjects: [Allah haucht Adam den Geist ein, Ruh, Ursprung der Seele, Beseelung des Menschen] }
+- { ayah: 39, subjects: [Schwur des Iblis, Satan macht Sünden verlockend, Ziel des Teufels, Verführung der Menschen] }
+- { ayah: 42, subjects: [Satan hat keine Macht über Allahs Diener, Schutz vor dem Teufel, Grenzen Schaitans, Wen kann Satan verführen] }
+- { ayah: 44, subjects: [sieben Tore der Hölle, Dschahannam, Cehennem, Wie viele Tore hat die Hölle] }
+- { ayah: 47, subjects: [Herzen ohne Groll, Brüderlichkeit im Paradies, kein Hass in Dschanna, einander gegenüber ruhen] }
+- { ayah: 49, subjects: [Allah ist vergebend und barmherzig, al-Ghafur ar-Rahim, Botschaft der Vergebung, Verzeiht Gott] }
+- { ayah: 56, subjects: [nicht an Allahs Barmherzigkeit verzweifeln, Hoffnung bewahren, ich verliere die Hoffnung, Zuversicht Abrahams] }
+- { ayah: 82, subjects: [Häuser im Felsen, Bewohner von al-Hidschr, Felsenstadt der Thamud, Madain Salih] }
+- { ayah: 85, subjects: [auf schöne Weise verzeihen, Nachsicht, nicht nachtragend sein, die Schöpfung hat einen Sinn] }
+- { ayah: 87, subjects: [sieben oft wiederholte Verse, Rang der Fatiha, Sab al-Mathani, großartiger Koran] }
+- { ayah: 88, subjects: [nicht auf den Besitz anderer schauen, Genügsamkeit, ich vergleiche mich mit anderen, Bescheidenheit] }
+- { ayah: 97, subjects: [Allah weiß dass deine Brust eng ist, Worte verletzen mich, ich werde gemobbt, ich fühle mich bedrückt, Spott ertragen, Beklemmung] }
+- { ayah: 98, subjects: [Lobpreis gegen Kummer, Tasbih, Niederwerfung, Sudschud, Secde] }
+- { ayah: 99, subjects: [Allah dienen bis zum Lebensende, lebenslange Anbetung, Yaqin, im Gottesdienst dranbleiben] }

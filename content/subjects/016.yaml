@@ -1,0 +1,38 @@
+- { ayah: 5, subjects: [Nutztiere, Vieh gibt Wärme und Nahrung, Darf man Fleisch essen, Tiere als Gabe] }
+- { ayah: 8, subjects: [Pferde Maultiere und Esel, Reittiere, Fortbewegungsmittel, Allah erschafft was ihr nicht kennt] }
+- { ayah: 14, subjects: [Gaben des Meeres, frischer Fisch, Perlen, Schifffahrt, Ozean] }
+- { ayah: 15, subjects: [Berge festigen die Erde, Wozu gibt es Berge, Flüsse und Wege, Gebirge] }
+- { ayah: 18, subjects: [ihr könnt Allahs Wohltaten nicht zählen, Segnungen, Nimet, Gaben wertschätzen, ich bin dankbar] }
+- { ayah: 23, subjects: [Allah liebt die Hochmütigen nicht, Hochmut, Kibir, Überheblichkeit] }
+- { ayah: 32, subjects: [Tod der Rechtschaffenen, Engel grüßen die Sterbenden, Was geschieht beim Sterben eines Gläubigen, Einzug ins Paradies] }
+- { ayah: 36, subjects: [jedes Volk hatte einen Gesandten, gemeinsame Botschaft aller Propheten, Taghut meiden, Warum sandte Allah Propheten] }
+- { ayah: 41, subjects: [Lohn der Auswanderer, Flucht vor Verfolgung, neue Heimat, ich wurde vertrieben] }
+- { ayah: 43, subjects: [fragt die Wissenden wenn ihr nicht wisst, Gelehrte fragen, Rat bei Fachleuten, Gesandte waren Menschen] }
+- { ayah: 44, subjects: [der Prophet erklärt den Koran, Wozu braucht man die Sunna, Hadith und Koran, Erläuterung der Offenbarung] }
+- { ayah: 53, subjects: [alle Gaben kommen von Allah, Quelle des Segens, in der Not zu Gott flehen, Wem verdanken wir das Gute] }
+- { ayah: 58, subjects: [Geburt einer Tochter, Mädchen benachteiligen, Söhne bevorzugen, Frauenverachtung vor dem Islam] }
+- { ayah: 59, subjects: [Mädchen lebendig begraben, Kindstötung, Dschahiliyya, Töchter als Schande ansehen] }
+- { ayah: 61, subjects: [Warum straft Allah nicht sofort, Langmut Gottes, Aufschub bis zur Frist, Zeit zur Umkehr] }
+- { ayah: 66, subjects: [Milch, Wie entsteht Milch, Kühe und Vieh als Zeichen, reines Getränk] }
+- { ayah: 68, subjects: [Biene, Bienenstock, Eingebung an die Bienen, Instinkt der Tiere, Insekten] }
+- { ayah: 69, subjects: [Honig, Heilkraft des Honigs, Heilmittel, Medizin aus der Natur, Schifa, Gesundheit] }
+- { ayah: 70, subjects: [Altern, hohes Alter, Demenz, Vergesslichkeit im Alter, Gebrechlichkeit] }
+- { ayah: 72, subjects: [Ehepartner Kinder und Enkel, Familie als Geschenk, Familie gründen, Enkelkinder] }
+- { ayah: 78, subjects: [Geburt ohne Wissen, Hören Sehen und Verstand, Sinne als Geschenk, Neugeborenes lernt] }
+- { ayah: 79, subjects: [Vögel am Himmel, Vogelflug, Wer hält die Vögel in der Luft, Fliegen als Zeichen] }
+- { ayah: 80, subjects: [Zuhause als Ort der Ruhe, Wohnung, Dach über dem Kopf, Zelte Wolle und Leder] }
+- { ayah: 89, subjects: [der Koran erklärt alles, Koran als Rechtleitung und Barmherzigkeit, der Prophet als Zeuge, frohe Botschaft für Muslime] }
+- { ayah: 90, subjects: [Allah gebietet Gerechtigkeit und Güte, Adl und Ihsan, Ethik des Islam, Moral und Werte, Vers der Freitagspredigt, Verwandte unterstützen, Verbot von Schamlosigkeit und Gewalt] }
+- { ayah: 91, subjects: [Versprechen halten, Eid nicht brechen, Wort geben, Bund mit Allah] }
+- { ayah: 96, subjects: [was ihr habt vergeht und was bei Allah ist bleibt, Vergänglichkeit des Besitzes, loslassen, Lohn der Standhaften] }
+- { ayah: 97, subjects: [gutes Leben, Wie werde ich glücklich, erfülltes Leben, Hayat tayyiba, Mann und Frau erhalten gleichen Lohn, Zufriedenheit durch Glauben und gute Taten] }
+- { ayah: 98, subjects: [Audhu billah, Euzu, Istiadha, Was sagt man vor dem Koranlesen, Zuflucht vor Satan] }
+- { ayah: 103, subjects: [Hat ein Mensch Muhammad den Koran gelehrt, Vorwurf des Abschreibens, klare arabische Sprache, Herkunft des Korans] }
+- { ayah: 105, subjects: [Lügen erfinden, Lügner, Lüge und Unglaube, Unwahrheit verbreiten] }
+- { ayah: 106, subjects: [Glauben unter Zwang verleugnen, erzwungenes Bekenntnis, Abfall vom Islam, Glaube im Herzen, Ammar ibn Yasir] }
+- { ayah: 116, subjects: [eigenmächtig halal und haram erklären, Fatwa ohne Wissen, Wer bestimmt was verboten ist, Lügen über Allah] }
+- { ayah: 120, subjects: [Abraham als Vorbild, Ibrahim war eine Umma, Hanif, Ergebenheit Abrahams] }
+- { ayah: 125, subjects: [Dawa, mit Weisheit zum Islam einladen, respektvoll diskutieren, Wie spreche ich mit anderen über den Glauben, Streitkultur, missionieren, guter Rat] }
+- { ayah: 126, subjects: [Rache oder Geduld, Verhältnismäßigkeit, Darf man sich rächen, auf Vergeltung verzichten] }
+- { ayah: 127, subjects: [Geduld kommt von Allah, sei nicht bedrückt, andere wollen mir schaden, mir fehlt die Geduld] }
+- { ayah: 128, subjects: [Allah ist mit den Gottesfürchtigen, Beistand für Menschen die Gutes tun, Muhsinun, Mit wem ist Allah] }

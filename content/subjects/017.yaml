@@ -1,0 +1,32 @@
+- { ayah: 1, subjects: [Nachtreise, Isra und Miradsch, Miraç, al-Aqsa-Moschee, Jerusalem, al-Quds, Himmelsreise des Propheten, gesegnetes Land Palästina] }
+- { ayah: 4, subjects: [zweimaliges Unheil der Kinder Israels, Ankündigung an die Israeliten, Banu Israil, Überheblichkeit im Land] }
+- { ayah: 7, subjects: [wer Gutes tut tut es für sich, Taten fallen auf den Täter zurück, Folgen des Handelns, Zerstörung des Tempels] }
+- { ayah: 9, subjects: [der Koran leitet zum Besten, Warum den Koran lesen, Leitfaden fürs Leben, frohe Botschaft für Gläubige] }
+- { ayah: 11, subjects: [der Mensch ist voreilig, Ungeduld, Hast, im Zorn verwünschen] }
+- { ayah: 13, subjects: [Buch der Taten, Tatenregister, Rechenschaft am Jüngsten Tag, aufgeschlagenes Buch] }
+- { ayah: 15, subjects: [keine Strafe ohne Gesandten, Was ist mit Menschen die nie vom Islam gehört haben, niemand trägt fremde Schuld, Eigenverantwortung] }
+- { ayah: 23, subjects: [Eltern ehren, Respekt vor den Eltern, sag nicht einmal uff, alte Eltern pflegen, Wie soll ich meine Eltern behandeln, Mutter und Vater, Birr al-Walidain, Eltern nicht anschreien, ich habe Streit mit meinen Eltern, Rechte der Eltern] }
+- { ayah: 24, subjects: [Dua für die Eltern, Rabbirhamhuma, Demut gegenüber Mutter und Vater, Dank für die Erziehung, erbarme Dich ihrer wie sie mich aufzogen] }
+- { ayah: 26, subjects: [Verwandten und Armen ihr Recht geben, Geld nicht verschwenden, Reisenden helfen, Tabdhir] }
+- { ayah: 27, subjects: [Verschwender sind Brüder der Satane, Verschwendung, Geld verprassen, Kaufrausch, Israf] }
+- { ayah: 29, subjects: [weder geizig noch verschwenderisch, Umgang mit Geld, Sparsamkeit, haushalten, maßvoll ausgeben] }
+- { ayah: 31, subjects: [Kinder nicht aus Angst vor Armut töten, Kindstötung, Abtreibung aus Geldnot, Lebensrecht des Kindes, Allah versorgt die Kinder] }
+- { ayah: 32, subjects: [Zina, Unzucht, Sex vor der Ehe, Ehebruch, fremdgehen, außereheliche Beziehung, Affäre, Seitensprung] }
+- { ayah: 33, subjects: [Tötungsverbot, das Leben ist unantastbar, Rechte der Angehörigen eines Mordopfers, Grenzen der Vergeltung] }
+- { ayah: 34, subjects: [Versprechen einhalten, Verpflichtungen erfüllen, Verlässlichkeit, Vermögen der Waisen schützen] }
+- { ayah: 35, subjects: [richtig wiegen und messen, Ehrlichkeit im Geschäft, fair verkaufen, nicht schummeln] }
+- { ayah: 36, subjects: [nichts ohne Wissen behaupten, Fakten prüfen, kritisches Denken, Verantwortung für Augen Ohren und Herz, Vermutungen nicht folgen] }
+- { ayah: 37, subjects: [nicht stolz einhergehen, Arroganz, Hochmut, Demut und Bescheidenheit, Angeberei] }
+- { ayah: 44, subjects: [alles preist Allah, Lobpreis der Schöpfung, Tasbih der Natur, sieben Himmel, Beten Tiere und Pflanzen] }
+- { ayah: 53, subjects: [das Beste sagen, freundlich sprechen, Wortwahl, Satan sät Zwietracht, Streit vermeiden] }
+- { ayah: 70, subjects: [Menschenwürde, Allah hat die Kinder Adams geehrt, Wert jedes Menschen, Menschenrechte, ich fühle mich wertlos, Selbstwert] }
+- { ayah: 78, subjects: [Gebetszeiten, Morgengebet, Fadschr, Fajr, Sabah Namazi, Wann soll man beten, Koran in der Morgendämmerung, tägliche Gebete] }
+- { ayah: 79, subjects: [Nachtgebet, Tahadschud, Tahajjud, Teheccüd, Qiyam al-Lail, freiwilliges Gebet, Maqam Mahmud] }
+- { ayah: 80, subjects: [Dua für einen Neuanfang, guter Eingang und guter Ausgang, Rabbi adkhilni, ich beginne etwas Neues, Bittgebet bei Umzug und Aufbruch] }
+- { ayah: 81, subjects: [die Wahrheit ist gekommen und das Falsche vergangen, die Wahrheit siegt, Haqq und Batil, Lüge hat keinen Bestand] }
+- { ayah: 82, subjects: [Koran als Heilung, Schifa, Şifa, Ruqya, Heilungsvers, Barmherzigkeit für die Gläubigen] }
+- { ayah: 85, subjects: [Was ist die Seele, Ruh, Geist, Grenzen des menschlichen Wissens, Geheimnis des Lebens] }
+- { ayah: 88, subjects: [Unnachahmlichkeit des Korans, Wunder des Korans, Idschaz, Menschen und Dschinn können nichts Gleiches schaffen] }
+- { ayah: 106, subjects: [schrittweise Offenbarung, Warum kam der Koran nach und nach, in Ruhe vortragen, Koran in Abschnitten] }
+- { ayah: 109, subjects: [beim Koran weinen, Tränen in der Niederwerfung, Ergriffenheit, Khuschu] }
+- { ayah: 110, subjects: [laut oder leise beten, Lautstärke im Gebet, Allah oder ar-Rahman anrufen, schönste Namen] }

@@ -1,0 +1,33 @@
+- { ayah: 7, subjects: [das Leben ist ein Test, Schönheit der Erde als Prüfung, wer am besten handelt, Wozu gibt es die Welt] }
+- { ayah: 9, subjects: [Gefährten der Höhle, Siebenschläfer, Ashab al-Kahf, Ashab-i Kehf, Geschichte der Höhlenschläfer] }
+- { ayah: 10, subjects: [Dua der jungen Männer in der Höhle, Bitte um einen Ausweg, Rabbana atina min ladunka rahma, ich weiß nicht weiter, Bitte um Führung] }
+- { ayah: 13, subjects: [gläubige Jugendliche, Jugend und Glaube, junge Vorbilder, zum Glauben stehen] }
+- { ayah: 18, subjects: [Hund der Siebenschläfer, Hund im Koran, Schlaf in der Höhle, Schläfer werden gewendet] }
+- { ayah: 23, subjects: [Pläne für morgen, nichts ohne Inschallah ankündigen, Zukunft planen, Vorhaben] }
+- { ayah: 24, subjects: [Inschallah, Inshallah, so Gott will, Warum sagt man wenn Allah will, an Allah denken wenn man etwas vergisst] }
+- { ayah: 25, subjects: [309 Jahre, Wie lange schliefen die Gefährten der Höhle, dreihundert Jahre Schlaf, Dauer des Höhlenschlafs] }
+- { ayah: 28, subjects: [gute Freunde, Freundeskreis wählen, Gesellschaft der Frommen, schlechter Einfluss, Arme nicht übersehen] }
+- { ayah: 29, subjects: [wer will soll glauben und wer will soll nicht glauben, freier Wille, Wahlfreiheit im Glauben, Folgen der Entscheidung] }
+- { ayah: 30, subjects: [gute Taten sind nie umsonst, kein Lohn geht verloren, gute Arbeit leisten, Lohnt es sich gut zu sein] }
+- { ayah: 31, subjects: [Kleidung im Paradies, goldene Armreifen und grüne Seide, Gärten Edens, Schmuck in Dschanna] }
+- { ayah: 32, subjects: [Gleichnis der zwei Gärten, der reiche Gartenbesitzer, Stolz auf Reichtum, der Reiche und der Arme] }
+- { ayah: 39, subjects: [Maschallah, Mashallah, La quwwata illa billah, keine Kraft außer durch Allah, Was sagt man wenn man etwas bewundert] }
+- { ayah: 45, subjects: [das Leben ist wie eine verdorrende Pflanze, alles ist vergänglich, Gleichnis der Dunya, Kürze des Lebens] }
+- { ayah: 46, subjects: [Geld und Kinder sind Schmuck des Lebens, bleibende gute Taten, Was zählt wirklich im Leben, Reichtum vergeht] }
+- { ayah: 49, subjects: [das Buch lässt nichts aus, alle Taten sind aufgeschrieben, Abrechnung, kleine und große Taten] }
+- { ayah: 50, subjects: [Iblis ist ein Dschinn, War Satan ein Engel, gefallener Engel, Nachkommen des Teufels] }
+- { ayah: 54, subjects: [der Mensch ist streitsüchtig, Rechthaberei, Widerspruchsgeist, Gleichnisse im Koran] }
+- { ayah: 60, subjects: [Reise des Moses, Zusammenfluss der zwei Meere, Reise auf der Suche nach Wissen, Musa und sein Diener] }
+- { ayah: 65, subjects: [Khidr, Chidr, Hizir, Moses trifft den Diener Allahs, verborgenes Wissen von Allah] }
+- { ayah: 66, subjects: [Lehrer und Schüler, demütig lernen, Musa will von Khidr lernen, Wissen suchen] }
+- { ayah: 68, subjects: [Geduld mit dem was man nicht versteht, begrenzte Sicht des Menschen, ich verstehe nicht warum das passiert, Khidr warnt Musa] }
+- { ayah: 79, subjects: [Khidr beschädigt das Schiff, Glück im Unglück, verborgene Weisheit hinter einem Verlust, alles hat einen Grund] }
+- { ayah: 80, subjects: [Khidr und der Junge, Warum tötete Khidr den Jungen, Schutz der gläubigen Eltern, Deutung der zweiten Tat] }
+- { ayah: 82, subjects: [Mauer und Schatz der Waisen, Segen eines rechtschaffenen Vaters, Allahs verborgener Plan, Khidr richtet die Mauer auf] }
+- { ayah: 83, subjects: [Dhul-Qarnain, Zülkarneyn, der Zweigehörnte, Geschichte vom gerechten Herrscher] }
+- { ayah: 86, subjects: [Sonnenuntergang in schlammiger Quelle, Reise in den Westen, Dhul-Qarnain am Ort des Sonnenuntergangs, strafen oder Güte zeigen] }
+- { ayah: 94, subjects: [Gog und Magog, Yadschudsch und Madschudsch, Yecüc und Mecüc, Wall des Dhul-Qarnain, Völker der Endzeit] }
+- { ayah: 104, subjects: [vergebliche Mühe, Selbsttäuschung, sich irrtümlich für gut halten, die größten Verlierer] }
+- { ayah: 107, subjects: [Firdaus, Firdevs, höchstes Paradies, Wer kommt ins Paradies] }
+- { ayah: 109, subjects: [wenn das Meer Tinte wäre, Allahs Worte enden nie, unendliches Wissen Gottes, Unendlichkeit] }
+- { ayah: 110, subjects: [Muhammad ist ein Mensch, Begegnung mit Allah, aufrichtig handeln, Ikhlas, Wann werden Taten angenommen] }
