@@ -1,5 +1,5 @@
 - { ayah: 2, subjects: [Koran soll nicht unglücklich machen, Religion ist keine Last, Taha, ich fühle mich von der Religion überfordert, Wozu wurde der Koran offenbart] }
-- { ayah: 5, subjects: [Thron Allahs, Wo ist Allah, Istiwa, Arsch, der Allerbarmer über dem Thron] }
+- { ayah: 5, subjects: [Thron Allahs, Wo ist Allah, Istiwa, der Allerbarmer über dem Thron] }
 - { ayah: 7, subjects: [Allah kennt jedes Geheimnis, verborgenste Gedanken, Hört Allah auch leise Worte, Allwissenheit] }
 - { ayah: 8, subjects: [die schönsten Namen, Asma ul-Husna, Esmaül Hüsna, Namen Allahs] }
 - { ayah: 12, subjects: [Moses am Feuer, brennender Dornbusch, zieh deine Schuhe aus, heiliges Tal Tuwa, Allah spricht mit Musa, Berufung von Moses] }

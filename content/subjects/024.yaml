@@ -14,7 +14,7 @@
 - { ayah: 31, subjects: [Kopftuch, Hijab, Hidschab, Khimar, Başörtüsü, Tesettür, Kleidung der Frau, Müssen Frauen ihre Haare bedecken, Mahram, Vor wem darf man das Kopftuch ablegen, Aura, Schmuck und Reize zeigen, Verschleierung] }
 - { ayah: 32, subjects: [heiraten, Ledige verheiraten, Heirat trotz Armut, ich kann mir die Hochzeit nicht leisten, Nikah, Ehe bringt Versorgung, Singles] }
 - { ayah: 33, subjects: [keusch bleiben bis zur Ehe, ich kann noch nicht heiraten, Enthaltsamkeit, Freikauf von Sklaven, Sklaverei, Verbot der Zwangsprostitution] }
-- { ayah: 35, subjects: [Lichtvers, Ayat an-Nur, Allah ist das Licht der Himmel und der Erde, Licht über Licht, Nur ala nur, Gleichnis von Nische und Lampe, gesegneter Olivenbaum, göttliches Licht] }
+- { ayah: 35, subjects: [Lichtvers, Ayat an-Nur, Allah ist das Licht der Himmel und der Erde, Licht über Licht, Gleichnis von Nische und Lampe, gesegneter Olivenbaum, göttliches Licht] }
 - { ayah: 36, subjects: [Moscheen, Häuser Allahs, Dhikr in der Moschee, Cami] }
 - { ayah: 37, subjects: [Arbeit und Gebet vereinbaren, Geschäft lenkt nicht von Allah ab, Beruf und Glaube, Prioritäten setzen] }
 - { ayah: 39, subjects: [Fata Morgana, Gleichnis von der Luftspiegelung, Taten ohne Glauben, Trugbild in der Wüste] }

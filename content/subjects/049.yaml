@@ -1,0 +1,11 @@
+- { ayah: 2, subjects: [Stimme nicht über die des Propheten erheben, Respekt vor dem Gesandten, Adab, ehrerbietig sprechen] }
+- { ayah: 6, subjects: [Nachrichten prüfen, Fake News, Gerüchte überprüfen, Faktencheck, nicht alles glauben, Falschmeldungen, vorschnell urteilen, Tabayyun] }
+- { ayah: 7, subjects: [Liebe zum Glauben, Iman als Geschenk, Schönheit des Glaubens im Herzen, Abneigung gegen Sünde] }
+- { ayah: 9, subjects: [Frieden stiften, Streit schlichten, Kampf zwischen Muslimen, gerecht vermitteln, Bürgerkrieg] }
+- { ayah: 10, subjects: [die Gläubigen sind Brüder, Geschwisterlichkeit, Versöhnung, Zusammenhalt der Umma, Uchuwwa, Kardeşlik, Zerstrittene zusammenbringen] }
+- { ayah: 11, subjects: [Mobbing, andere auslachen, Spott, beleidigende Spitznamen, sich über andere lustig machen, Hänseln, Beschimpfung, Respekt voreinander] }
+- { ayah: 12, subjects: [Lästern, üble Nachrede, hinter dem Rücken reden, Tratsch, Misstrauen, andere ausspionieren, Darf man über andere schlecht reden, Ghiba, Gıybet, Fleisch des toten Bruders essen, Vorurteile und Verdächtigungen] }
+- { ayah: 13, subjects: [Rassismus, Gleichheit aller Menschen, Völker und Stämme damit ihr einander kennenlernt, Herkunft und Nationalität, Vielfalt der Kulturen, Diskriminierung, Wer ist bei Allah der Beste, Taqwa als Maßstab, Nationalismus, alle stammen von Mann und Frau ab] }
+- { ayah: 14, subjects: [Unterschied zwischen Islam und Iman, Muslim und Mumin, Glaube muss ins Herz, Beduinen] }
+- { ayah: 15, subjects: [wahre Gläubige, Glaube ohne Zweifel, Gewissheit, Einsatz mit Besitz und Person] }
+- { ayah: 17, subjects: [Glaube ist eine Gnade Allahs, sich mit dem Muslimsein nicht brüsten, dankbar für die Rechtleitung, Annahme des Islam] }

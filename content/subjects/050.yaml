@@ -1,0 +1,12 @@
+- { ayah: 6, subjects: [zum Himmel aufschauen, makelloser Himmel, Staunen über das Firmament, Bau des Himmels] }
+- { ayah: 9, subjects: [gesegneter Regen, Baraka im Wasser, Gärten und Getreide, Ernte] }
+- { ayah: 16, subjects: [näher als die Halsschlagader, Nähe Allahs, Allah kennt meine Gedanken, Wie nah ist Gott, ich fühle mich allein, niemand versteht mich, ich fühle mich fern von Allah, Şah damarı] }
+- { ayah: 17, subjects: [Engel zur Rechten und zur Linken, zwei Schreiberengel, Engel auf den Schultern, Wer notiert unsere Taten] }
+- { ayah: 18, subjects: [jedes Wort wird aufgeschrieben, die Zunge hüten, Raqib und Atid, Verantwortung für Worte] }
+- { ayah: 19, subjects: [Todeskampf, Sakarat al-Maut, Moment des Sterbens, dem Tod nicht ausweichen können] }
+- { ayah: 22, subjects: [der Schleier fällt, scharfer Blick im Jenseits, Erwachen aus der Achtlosigkeit, Wahrheit nach dem Tod sehen] }
+- { ayah: 30, subjects: [Hölle fragt nach mehr, Wird die Hölle voll, Dschahannam spricht, Größe der Hölle] }
+- { ayah: 33, subjects: [reuiges Herz, Qalb munib, Ehrfurcht ohne Allah zu sehen, mit offenem Herzen zu Allah kommen] }
+- { ayah: 35, subjects: [alle Wünsche im Paradies erfüllt, bei Allah gibt es noch mehr, Mazid, größter Lohn] }
+- { ayah: 38, subjects: [Allah wird nicht müde, Ruhte Gott am siebten Tag, sechs Schöpfungstage, kein Ruhetag Gottes] }
+- { ayah: 45, subjects: [niemanden zum Glauben zwingen, mit dem Koran erinnern, Prophet ist kein Gewaltherrscher, ermahnen ohne Druck] }

@@ -1,0 +1,13 @@
+- { ayah: 18, subjects: [Istighfar vor der Morgendämmerung, letztes Drittel der Nacht, Sahar, beste Zeit für die Bitte um Vergebung] }
+- { ayah: 19, subjects: [Recht der Armen am Vermögen, Bettlern geben, soziale Verantwortung, Bedürftige] }
+- { ayah: 21, subjects: [Zeichen in euch selbst, Wunder des menschlichen Körpers, Selbsterkenntnis, in sich hineinschauen] }
+- { ayah: 22, subjects: [eure Versorgung ist im Himmel, Rizq ist bestimmt, ich sorge mich um mein Einkommen, Woher kommt der Lebensunterhalt] }
+- { ayah: 24, subjects: [Gäste von Abraham, Engel besuchen Ibrahim, geehrte Gäste, Besuch der Engel] }
+- { ayah: 26, subjects: [Gastfreundschaft, Gäste bewirten, Abraham bringt ein Kalb, großzügiger Gastgeber] }
+- { ayah: 29, subjects: [Sara, Frau von Abraham, Kind trotz Alter und Unfruchtbarkeit, Staunen über die Geburtsankündigung] }
+- { ayah: 47, subjects: [Ausdehnung des Universums, expandierendes Weltall, Kosmologie, Himmel wird weiter, Koran und Wissenschaft] }
+- { ayah: 49, subjects: [von allem ein Paar, alles paarweise erschaffen, Gegensätze in der Schöpfung, Dualität] }
+- { ayah: 50, subjects: [flieht zu Allah, Fafirru ilallah, Zuflucht bei Gott, ich weiß nicht wohin] }
+- { ayah: 55, subjects: [Erinnerung nützt den Gläubigen, einander ermahnen, Nasiha, guter Rat] }
+- { ayah: 56, subjects: [Sinn des Lebens, Warum sind wir hier, Wozu hat Allah uns erschaffen, Ibada, Allah dienen, Zweck der Schöpfung, Dschinn und Menschen, Anbetung, Warum gibt es mich, Lebensaufgabe] }
+- { ayah: 58, subjects: [Allah ist der Versorger, ar-Razzaq, Rizq, Rızık] }

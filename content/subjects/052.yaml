@@ -1,0 +1,5 @@
+- { ayah: 4, subjects: [Bait al-Mamur, vielbesuchtes Haus, Kaaba der Engel, Gotteshaus im Himmel] }
+- { ayah: 21, subjects: [Familie im Paradies vereint, Sehe ich meine Kinder im Jenseits wieder, Wiedersehen mit Verstorbenen, ich vermisse meine verstorbenen Angehörigen, Eltern und Kinder in Dschanna] }
+- { ayah: 34, subjects: [Herausforderung etwas wie den Koran zu bringen, Unnachahmlichkeit, Idschaz, Ist der Koran erfunden] }
+- { ayah: 35, subjects: [Gottesbeweis, Gibt es Gott, aus dem Nichts entstanden, Ist alles Zufall, Argument gegen Atheismus, Wer hat uns erschaffen] }
+- { ayah: 48, subjects: [du bist vor Unseren Augen, Allah wacht über mich, ich fühle mich übersehen, geduldig auf Allahs Entscheidung warten, in Gottes Obhut] }

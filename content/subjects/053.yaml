@@ -1,0 +1,10 @@
+- { ayah: 3, subjects: [Prophet spricht nicht aus eigener Neigung, Autorität der Sunna, Worte Muhammads, Hadith und Offenbarung] }
+- { ayah: 9, subjects: [zwei Bogenlängen, Qaba qausain, Gabriel nähert sich dem Propheten, Begegnung mit Dschibril] }
+- { ayah: 14, subjects: [Sidrat al-Muntaha, Lotusbaum der Grenze, Himmelfahrt des Propheten, Miradsch, Miraç, Himmelsreise] }
+- { ayah: 19, subjects: [al-Lat und al-Uzza, Göttinnen der Mekkaner, vorislamische Götzen, Götzen der Quraisch] }
+- { ayah: 28, subjects: [Vermutung ersetzt keine Wahrheit, Spekulation, Meinung ohne Wissen, Zann] }
+- { ayah: 32, subjects: [kleine und große Sünden, Selbstgerechtigkeit, sich nicht selbst loben, weite Vergebung, sich für fromm halten] }
+- { ayah: 38, subjects: [keiner trägt fremde Schuld, persönliche Verantwortung, keine Erbsünde, keine stellvertretende Sühne] }
+- { ayah: 39, subjects: [der Mensch bekommt wofür er sich bemüht, Fleiß, Anstrengung lohnt sich, Motivation, harte Arbeit, Eigeninitiative] }
+- { ayah: 43, subjects: [Allah lässt lachen und weinen, Freude und Trauer, Tränen, Gefühle kommen von Allah] }
+- { ayah: 49, subjects: [Sirius, Hundsstern, Herr der Sterne, Stern im Koran] }

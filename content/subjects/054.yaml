@@ -1,0 +1,6 @@
+- { ayah: 1, subjects: [Spaltung des Mondes, Mondwunder, Wunder von Muhammad, die Stunde ist nah, Schaqq al-Qamar] }
+- { ayah: 10, subjects: [Anni maghlubun fantasir, Hilferuf von Noah, Dua von Nuh, ich bin überwältigt, ich fühle mich machtlos] }
+- { ayah: 11, subjects: [Sintflut, Tore des Himmels öffnen sich, große Flut, Regen zur Zeit Noahs] }
+- { ayah: 13, subjects: [Arche aus Planken und Nägeln, Schiff von Noah, Rettung von Nuh, Woraus bestand die Arche] }
+- { ayah: 17, subjects: [Koran ist leicht gemacht, Koran auswendig lernen, Hifz, Ist der Koran schwer zu verstehen, ich möchte den Koran lernen] }
+- { ayah: 49, subjects: [Qadar, Kader, alles ist vorherbestimmt, Schicksal, nichts geschieht zufällig, alles hat sein Maß] }

@@ -1,0 +1,18 @@
+- { ayah: 1, subjects: [ar-Rahman, der Allerbarmer, der Barmherzige, Name Allahs] }
+- { ayah: 4, subjects: [Gabe der Sprache, sprechen können, Bayan, Ausdrucksfähigkeit des Menschen] }
+- { ayah: 5, subjects: [Sonne und Mond nach Berechnung, Präzision im Weltall, Zeitrechnung, Naturgesetze] }
+- { ayah: 7, subjects: [Gleichgewicht der Schöpfung, Mizan, Balance der Natur, kosmische Ordnung] }
+- { ayah: 9, subjects: [gerecht wiegen, Fairness, nicht beim Gewicht betrügen, ehrliches Maß] }
+- { ayah: 13, subjects: [Welche Wohltaten eures Herrn wollt ihr leugnen, Fabi ayyi alai rabbikuma tukadhdhiban, Gnaden Allahs, wiederholter Vers in Sure Rahman, Segnungen erkennen] }
+- { ayah: 15, subjects: [Dschinn aus Feuer erschaffen, Woraus bestehen Dschinn, rauchlose Flamme, Geister, Cin] }
+- { ayah: 19, subjects: [zwei Meere treffen aufeinander, Meere vermischen sich nicht, Maradschal bahrain, Grenze im Ozean] }
+- { ayah: 22, subjects: [Perlen und Korallen, Schätze des Meeres, Schmuck aus dem Wasser, Meereswunder] }
+- { ayah: 26, subjects: [alles auf Erden vergeht, Kullu man alaiha fan, Vergänglichkeit, nichts ist für immer] }
+- { ayah: 27, subjects: [nur Allah bleibt, Dhul Dschalali wal Ikram, Ewigkeit Gottes, Angesicht des Herrn] }
+- { ayah: 29, subjects: [alle Geschöpfe bitten Allah, Allah wirkt jeden Tag, Greift Gott in die Welt ein, ständige Fürsorge] }
+- { ayah: 33, subjects: [Grenzen von Himmel und Erde durchdringen, Raumfahrt, Weltraum, Herausforderung an Dschinn und Menschen] }
+- { ayah: 37, subjects: [Himmel wird rot wie eine Rose, Himmel reißt auf, Farbe des Himmels am Jüngsten Tag, Weltende] }
+- { ayah: 46, subjects: [zwei Gärten, Lohn der Gottesfurcht, Ehrfurcht vor dem Stehen vor Allah, doppeltes Paradies] }
+- { ayah: 60, subjects: [Gutes wird mit Gutem belohnt, Ihsan, Lohn der Güte, Hal dschazaul ihsan] }
+- { ayah: 68, subjects: [Granatapfel, Früchte im Paradies, Datteln, Obst im Koran] }
+- { ayah: 72, subjects: [Huris in Zelten, Paradiesfrauen, Hur, Zelte in Dschanna] }

@@ -1,0 +1,12 @@
+- { ayah: 1, subjects: [al-Waqia, Vakıa, das unvermeidliche Ereignis, Eintreffen der Stunde] }
+- { ayah: 7, subjects: [drei Gruppen am Jüngsten Tag, Leute der Rechten und der Linken, Einteilung der Menschen, Rangstufen im Jenseits] }
+- { ayah: 10, subjects: [die Vorauseilenden, Sabiqun, die Ersten im Guten, höchster Rang bei Allah] }
+- { ayah: 22, subjects: [Huris, Jungfrauen im Paradies, Gefährtinnen mit großen Augen, Hur al-Ain] }
+- { ayah: 26, subjects: [im Paradies hört man nur Frieden, Salam in Dschanna, Worte der Paradiesbewohner, vollkommener Friede] }
+- { ayah: 60, subjects: [Allah hat den Tod bestimmt, festgelegter Tod, Wer entscheidet über das Sterben, Ecel] }
+- { ayah: 64, subjects: [Wer lässt die Saat wachsen, Landwirtschaft, Ackerbau, Ernte kommt von Allah] }
+- { ayah: 68, subjects: [Trinkwasser, Wasser als Geschenk, über das Wasser nachdenken, dankbar für Wasser] }
+- { ayah: 75, subjects: [Positionen der Sterne, Schwur bei den Sternen, Weite des Alls, Gestirne] }
+- { ayah: 79, subjects: [Koran berühren, Darf man den Koran ohne Wudu anfassen, rituelle Reinheit, Mushaf, Abdest für den Koran] }
+- { ayah: 83, subjects: [Seele erreicht die Kehle, letzter Atemzug, am Sterbebett, Augenblick des Todes] }
+- { ayah: 96, subjects: [Subhana rabbiyal azim, Lobpreis in der Verbeugung, Tasbih, Name des gewaltigen Herrn] }

@@ -1,0 +1,15 @@
+- { ayah: 3, subjects: [der Erste und der Letzte, al-Awwal und al-Achir, Was war vor Allah, Gott ohne Anfang und Ende, der Offenbare und der Verborgene] }
+- { ayah: 4, subjects: [Er ist mit euch wo immer ihr seid, Allah ist immer bei mir, ich bin einsam, Wa huwa maakum, Allah sieht alles, nie allein, Einsamkeit] }
+- { ayah: 7, subjects: [Besitz ist nur anvertraut, Treuhänder des Vermögens, Wem gehört mein Geld, vom Anvertrauten spenden] }
+- { ayah: 11, subjects: [Allah ein gutes Darlehen geben, Qard hasan, Spende wird vervielfacht, Großzügigkeit] }
+- { ayah: 12, subjects: [Licht der Gläubigen am Jüngsten Tag, Licht auf dem Sirat, frohe Botschaft für Männer und Frauen, Weg ins Paradies] }
+- { ayah: 13, subjects: [Heuchler ohne Licht, Mauer zwischen Gläubigen und Heuchlern, Munafiqun im Jenseits, Bitte um Licht] }
+- { ayah: 16, subjects: [Ist es nicht Zeit dass die Herzen weich werden, hartes Herz, mein Iman ist schwach, ich spüre nichts mehr im Glauben, Weckruf, spirituelle Trägheit] }
+- { ayah: 18, subjects: [Lohn für Sadaqa, Almosen geben, spendende Männer und Frauen, Wohltätigkeit] }
+- { ayah: 20, subjects: [Leben als Spiel und Prahlerei, Dunya ist Täuschung, Konsum und Status, Gleichnis von der welkenden Pflanze, Materialismus, Wettlauf um Besitz] }
+- { ayah: 21, subjects: [Wettlauf zur Vergebung, Wie groß ist das Paradies, weit wie Himmel und Erde, nach Dschanna streben] }
+- { ayah: 22, subjects: [jedes Unglück steht geschrieben, Schicksal, Vorherbestimmung, Qadar, Kader, Maktub, Warum passiert mir das, Kismet] }
+- { ayah: 23, subjects: [Verlorenem nicht nachtrauern, ich habe eine Chance verpasst, Vergangenheit loslassen, Gelassenheit bei Gewinn und Verlust, ich bin enttäuscht] }
+- { ayah: 25, subjects: [Eisen, Eisen wurde herabgesandt, Gerechtigkeit als Auftrag der Propheten, Buch und Waage, Metall] }
+- { ayah: 27, subjects: [Mönchtum, Zölibat und Askese, Evangelium, Indschil, Barmherzigkeit der Anhänger Jesu] }
+- { ayah: 28, subjects: [Licht auf dem Lebensweg, doppelte Barmherzigkeit, Orientierung durch Taqwa, Lohn des Glaubens an den Gesandten] }

@@ -1,0 +1,8 @@
+- { ayah: 1, subjects: [Allah hört die Klage einer Frau, Chaula, ich habe Probleme mit meinem Ehemann, niemand hört mir zu, Frau fordert ihr Recht, sich bei Allah beklagen] }
+- { ayah: 2, subjects: [Zihar, Rückenschwur, Ehefrau mit der Mutter gleichsetzen, vorislamische Verstoßung] }
+- { ayah: 4, subjects: [Sühne für Zihar, Kaffara, zwei Monate fasten, sechzig Arme speisen] }
+- { ayah: 7, subjects: [Allah hört jedes geheime Gespräch, der Vierte unter dreien, keine Geheimnisse vor Gott, Allwissenheit] }
+- { ayah: 9, subjects: [Regeln für vertrauliche Gespräche, Nadschwa, keine bösen Absprachen, im Geheimen Gutes besprechen] }
+- { ayah: 10, subjects: [Tuscheln, ich fühle mich ausgegrenzt, Geflüster kann nicht schaden, Satan will traurig machen] }
+- { ayah: 11, subjects: [Allah erhöht die Wissenden, Rang der Gelehrten, Wissen erwerben, anderen Platz machen, Benehmen in Versammlungen, Bildung] }
+- { ayah: 22, subjects: [Loyalität zu Allah, Verwandte die Allah bekämpfen, Glaube ins Herz geschrieben, Partei Allahs] }

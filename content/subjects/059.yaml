@@ -1,0 +1,12 @@
+- { ayah: 2, subjects: [Banu Nadir, Vertreibung eines jüdischen Stammes aus Medina, Festungen schützten nicht, Lehre aus der Geschichte] }
+- { ayah: 7, subjects: [nehmt was der Gesandte euch gibt, Muss man Hadithen folgen, Verbindlichkeit der Sunna, Vermögen soll nicht nur unter Reichen kreisen, Umverteilung, soziale Gerechtigkeit, Fai] }
+- { ayah: 8, subjects: [Muhadschirun, arme Auswanderer, Vertriebene unterstützen, Heimat und Besitz verlieren] }
+- { ayah: 9, subjects: [Selbstlosigkeit, andere sich selbst vorziehen, Ithar, Ansar, Flüchtlinge aufnehmen, teilen trotz eigener Not, Egoismus überwinden, Nächstenliebe] }
+- { ayah: 10, subjects: [Dua gegen Groll im Herzen, Hass loswerden, Bittgebet für verstorbene Gläubige, Rabbanaghfir lana wa li ichwanina, für Glaubensgeschwister beten] }
+- { ayah: 16, subjects: [Satan lässt den Verführten im Stich, Verrat des Teufels, Anstiftung zum Unglauben, Schaitan sagt sich los] }
+- { ayah: 18, subjects: [Selbstreflexion, Muhasaba, Was habe ich für morgen vorausgeschickt, Vorbereitung auf das Jenseits, Gewissensprüfung] }
+- { ayah: 19, subjects: [wer Allah vergisst vergisst sich selbst, Selbstentfremdung, Gottvergessenheit, sich selbst verlieren] }
+- { ayah: 21, subjects: [Koran auf einem Berg, Berg zerspringt aus Ehrfurcht, Kraft des Korans, Lau anzalna] }
+- { ayah: 22, subjects: [Huwallahulladhi, Hüvallahüllezi, Wer ist Allah, Kenner des Verborgenen und Sichtbaren, letzte Verse der Sure Haschr] }
+- { ayah: 23, subjects: [Namen Allahs, Eigenschaften Gottes, al-Malik und al-Quddus, as-Salam, Allah ist der Friede] }
+- { ayah: 24, subjects: [die schönsten Namen, 99 Namen Allahs, Asma ul-Husna, Esmaül Hüsna, Schöpfer und Gestalter, al-Musawwir] }

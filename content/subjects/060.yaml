@@ -1,0 +1,7 @@
+- { ayah: 1, subjects: [kein Bündnis mit Verfolgern, Geheimnisse an den Feind verraten, Hatib, Loyalität im Krieg] }
+- { ayah: 4, subjects: [Abraham als Vorbild, Lossagung vom Götzendienst, Rabbana alaika tawakkalna, Ibrahim und sein Volk] }
+- { ayah: 7, subjects: [aus Feindschaft kann Liebe werden, Hoffnung auf Versöhnung, Allah wendet Herzen, zerstritten sein] }
+- { ayah: 8, subjects: [Umgang mit Nichtmuslimen, Darf man nichtmuslimische Freunde haben, gütig und gerecht zu Andersgläubigen, friedliches Zusammenleben, Toleranz, nichtmuslimische Nachbarn und Kollegen] }
+- { ayah: 9, subjects: [Mit wem ist ein Bündnis verboten, Verfolger nicht unterstützen, Grenzen der Loyalität, Vertreiber der Gläubigen] }
+- { ayah: 10, subjects: [Darf eine Muslimin einen Nichtmuslim heiraten, Ehe nach der Konversion, geflüchtete gläubige Frauen, Rückgabe der Brautgabe, interreligiöse Ehe] }
+- { ayah: 12, subjects: [Treueid der Frauen, Baia, Frauen verpflichten sich dem Propheten, nicht stehlen und keine Kinder töten] }

@@ -1,0 +1,7 @@
+- { ayah: 2, subjects: [Warum sagt ihr was ihr nicht tut, Doppelmoral, Worte und Taten, leere Versprechen, Wasser predigen und Wein trinken, Glaubwürdigkeit] }
+- { ayah: 4, subjects: [geschlossene Reihen, wie ein fest gefügter Bau, Zusammenhalt im Kampf, Disziplin] }
+- { ayah: 6, subjects: [Jesus kündigt Muhammad an, Ahmad, Ist Mohammed in der Bibel angekündigt, Isa bestätigt die Tora, Prophezeiung Jesu] }
+- { ayah: 8, subjects: [Allahs Licht lässt sich nicht auslöschen, Anfeindung des Islam, Allah vollendet Sein Licht, Wahrheit ist nicht aufzuhalten] }
+- { ayah: 11, subjects: [Einsatz mit Besitz und Person, Dschihad, der rettende Handel, sich für Allah anstrengen] }
+- { ayah: 13, subjects: [Hilfe von Allah und ein naher Sieg, Nasrun minallahi wa fathun qarib, frohe Botschaft, baldiger Erfolg] }
+- { ayah: 14, subjects: [Jünger Jesu, Apostel, Hawariyyun, Helfer Allahs] }

@@ -1,0 +1,6 @@
+- { ayah: 2, subjects: [Prophet als Lehrer, Buch und Weisheit lehren, Gesandter unter den Schriftunkundigen, Erziehung und Läuterung] }
+- { ayah: 5, subjects: [Esel der Bücher trägt, Wissen ohne Handeln, die Schrift nicht umsetzen, Gleichnis von den Trägern der Tora] }
+- { ayah: 8, subjects: [vor dem Tod kann man nicht fliehen, der Tod holt jeden ein, Sterben verdrängen, Rückkehr zum Allwissenden] }
+- { ayah: 9, subjects: [Freitagsgebet, Dschumua, Jumma, Cuma namazı, Ist das Freitagsgebet Pflicht, Arbeit am Freitag ruhen lassen, Gebetsruf, Adhan] }
+- { ayah: 10, subjects: [nach dem Gebet arbeiten, Lebensunterhalt verdienen, Darf man freitags arbeiten, Beruf und Dhikr] }
+- { ayah: 11, subjects: [Freitagspredigt verlassen, Chutba, Handel und Vergnügen statt Gebet, Hutbe] }

@@ -1,0 +1,5 @@
+- { ayah: 1, subjects: [Heuchler, Munafiqun, Münafık, falsches Glaubensbekenntnis, Heuchelei] }
+- { ayah: 4, subjects: [Merkmale der Heuchler, schöner Schein, Blender, wie angelehnte Holzbalken] }
+- { ayah: 9, subjects: [Geld und Kinder lenken von Allah ab, Ablenkung, keine Zeit für Allah, Prioritäten im Alltag] }
+- { ayah: 10, subjects: [spenden bevor der Tod kommt, Gutes nicht aufschieben, Wunsch nach mehr Lebenszeit, Sadaqa] }
+- { ayah: 11, subjects: [Todeszeitpunkt wird nicht verschoben, Adschal, Ecel, wenn die Zeit gekommen ist] }

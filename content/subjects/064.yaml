@@ -1,0 +1,6 @@
+- { ayah: 3, subjects: [schöne Gestalt des Menschen, von Allah geformt, Aussehen, sinnvolle Schöpfung] }
+- { ayah: 9, subjects: [Tag von Gewinn und Verlust, Taghabun, Tag der Versammlung, Tilgung schlechter Taten] }
+- { ayah: 11, subjects: [kein Unglück ohne Allahs Erlaubnis, Schicksalsschlag, Allah leitet das Herz, mir ist etwas Schlimmes passiert, das Schicksal annehmen, Musiba] }
+- { ayah: 14, subjects: [Konflikte mit Ehepartner und Kindern, in der Familie verzeihen, Nachsicht zu Hause, Angehörige halten vom Guten ab] }
+- { ayah: 15, subjects: [Besitz und Kinder sind eine Prüfung, Fitna, Vermögen als Versuchung, Elternsein als Bewährung] }
+- { ayah: 16, subjects: [fürchtet Allah so gut ihr könnt, sein Bestes geben, ich schaffe nicht alles perfekt, Schutz vor Habgier] }

@@ -1,0 +1,7 @@
+- { ayah: 1, subjects: [Scheidung, Talaq, Wie läuft eine Scheidung ab, Wartezeit, Idda, Frau nicht aus der Wohnung werfen, Boşanma] }
+- { ayah: 2, subjects: [wer Allah fürchtet dem schafft Er einen Ausweg, ich weiß nicht mehr weiter, Lösung für Probleme, Wa man yattaqillaha, Taqwa, sich im Guten trennen, Zeugen bei der Scheidung, ich stecke in einer Krise] }
+- { ayah: 3, subjects: [wer auf Allah vertraut dem genügt Er, Tawakkul, Tevekkül, Gottvertrauen, Versorgung aus unerwarteter Richtung, Rizq, ich habe Geldsorgen, ich habe Zukunftsangst, ich bin arbeitslos, finanzielle Probleme] }
+- { ayah: 4, subjects: [Wartezeit für Schwangere, Idda nach den Wechseljahren, drei Monate ohne Periode, Taqwa bringt Erleichterung] }
+- { ayah: 6, subjects: [Unterhalt nach der Scheidung, Wohnrecht der geschiedenen Frau, Nafaqa, Lohn fürs Stillen, Exfrau nicht schikanieren] }
+- { ayah: 7, subjects: [Unterhalt nach Einkommen, nach Schwierigkeit kommt Erleichterung, mein Geld ist knapp, niemand muss mehr geben als er hat, bessere Zeiten kommen] }
+- { ayah: 12, subjects: [sieben Himmel und sieben Erden, Aufbau der Welt, Allahs Wissen umfasst alles, Allmacht] }

@@ -1,0 +1,8 @@
+- { ayah: 1, subjects: [Erlaubtes nicht verbieten, Prophet und seine Ehefrauen, Geschichte mit dem Honig, Verzicht um anderen zu gefallen] }
+- { ayah: 2, subjects: [einen Eid auflösen, Schwur zurücknehmen, Sühne für Eide, Kaffara] }
+- { ayah: 3, subjects: [Geheimnis weitererzählen, Vertraulichkeit in der Ehe, Hafsa und Aischa, taktvoll auf Fehler hinweisen] }
+- { ayah: 6, subjects: [Familie vor dem Feuer schützen, Verantwortung der Eltern, islamische Erziehung, Engel gehorchen immer, Brennstoff der Hölle] }
+- { ayah: 8, subjects: [aufrichtige Reue, Tauba nasuha, Nasuh tövbesi, Wie bereue ich richtig, ich will mit einer Sünde aufhören, Herr vollende unser Licht] }
+- { ayah: 10, subjects: [Frau von Noah, Frau von Lot, Verwandtschaft mit Propheten rettet nicht, Verrat am Glauben] }
+- { ayah: 11, subjects: [Asiya, Frau des Pharao, Dua um ein Haus im Paradies, starke Frauen im Koran, Glaube trotz tyrannischem Ehemann, weibliches Vorbild] }
+- { ayah: 12, subjects: [Maria als Vorbild, Maryam Tochter Imrans, Keuschheit, fromme Frauen] }

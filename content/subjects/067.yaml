@@ -1,0 +1,11 @@
+- { ayah: 1, subjects: [Tabarakalladhi, Tebareke, al-Mulk, Herrschaft liegt in Allahs Hand] }
+- { ayah: 2, subjects: [das Leben ist eine Prüfung, Warum gibt es den Tod, Sinn von Leben und Tod, Wer handelt am besten, Leben als Test] }
+- { ayah: 3, subjects: [fehlerlose Schöpfung, sieben Himmel übereinander, Perfektion des Universums, Harmonie der Natur] }
+- { ayah: 5, subjects: [Sterne als Lampen, geschmückter Nachthimmel, Geschosse gegen die Teufel, Wozu gibt es Sterne] }
+- { ayah: 10, subjects: [hätten wir doch zugehört und nachgedacht, Vernunft nicht genutzt, Reue der Höllenbewohner, Verstand] }
+- { ayah: 12, subjects: [Allah fürchten wenn niemand zusieht, Gottesfurcht im Verborgenen, Integrität, heimliche Sünden meiden] }
+- { ayah: 14, subjects: [der Schöpfer kennt Seine Geschöpfe, Allah kennt mich am besten, al-Latif und al-Chabir, Allah versteht mich] }
+- { ayah: 15, subjects: [die Erde bereisen und Versorgung suchen, für den Unterhalt arbeiten, nutzbare Erde, selbst aktiv werden] }
+- { ayah: 19, subjects: [Vogelflug, Wer hält die Vögel in der Luft, Flügel, Fliegen als Zeichen] }
+- { ayah: 23, subjects: [Hören und Sehen als Geschenk, Sinne, Ohren und Augen und Herz, zu wenig Dankbarkeit] }
+- { ayah: 30, subjects: [wenn das Wasser versiegt, Wasserknappheit, Dürre, Abhängigkeit vom Wasser] }

@@ -1,0 +1,8 @@
+- { ayah: 1, subjects: [Schwur beim Stift, Qalam, Schreiben, Feder] }
+- { ayah: 4, subjects: [Charakter des Propheten, Achlaq, Ahlak, Wie war Muhammad als Mensch, guter Charakter, vorbildliches Benehmen] }
+- { ayah: 11, subjects: [Zwietracht säen, Namima, Gerede weitertragen, Verleumder] }
+- { ayah: 17, subjects: [Geschichte der Gartenbesitzer, Ernte nicht mit Armen teilen, Strafe für Geiz, zerstörter Garten] }
+- { ayah: 32, subjects: [Hoffnung auf besseren Ersatz, Allah gibt etwas Besseres, Umkehr nach einem Verlust, Einsicht der Gartenbesitzer] }
+- { ayah: 44, subjects: [Istidradsch, schrittweise ins Verderben, trügerischer Erfolg, Warum geht es Leugnern gut] }
+- { ayah: 48, subjects: [nicht ungeduldig werden wie Jona, Gefährte des Fisches, Yunus, auf Allahs Urteil warten] }
+- { ayah: 51, subjects: [böser Blick, Nazar, Nazar-Vers, Auge machen, Wa in yakadu, missgünstige Blicke] }

@@ -1,0 +1,6 @@
+- { ayah: 6, subjects: [Volk Ad durch Sturm vernichtet, eiskalter Wind, Strafe für das Volk von Hud, Orkan] }
+- { ayah: 17, subjects: [acht Engel tragen den Thron, Thronträger, Engel am Jüngsten Tag, Thron des Herrn] }
+- { ayah: 19, subjects: [Buch in der rechten Hand, Freude über das Buch der Taten, die Abrechnung bestehen, Zeugnis am Jüngsten Tag] }
+- { ayah: 25, subjects: [Buch in der linken Hand, Entsetzen über die eigenen Taten, Verlierer der Abrechnung, Tatenbuch der Sünder] }
+- { ayah: 28, subjects: [mein Vermögen nützt mir nichts, Geld hilft im Jenseits nicht, man kann nichts mitnehmen, wertloser Reichtum] }
+- { ayah: 44, subjects: [Hat Muhammad den Koran erfunden, Prophet durfte nichts hinzufügen, Echtheit der Offenbarung, keine erdachten Worte] }

@@ -1,0 +1,6 @@
+- { ayah: 4, subjects: [Tag von fünfzigtausend Jahren, Aufstieg der Engel, Wie lange dauert der Jüngste Tag, Zeit ist relativ] }
+- { ayah: 5, subjects: [schöne Geduld, Sabr dschamil, geduldig ohne Jammern, ich muss durchhalten] }
+- { ayah: 19, subjects: [der Mensch ist ängstlich erschaffen, menschliche Schwäche, Unruhe und Ungeduld, Natur des Menschen] }
+- { ayah: 23, subjects: [regelmäßig beten, Beständigkeit im Gebet, Gebet als feste Gewohnheit, Salah nicht auslassen] }
+- { ayah: 24, subjects: [fester Anteil für Bedürftige, Zakat, Pflichtabgabe vom Vermögen, Eigentum verpflichtet] }
+- { ayah: 33, subjects: [ehrlich aussagen, Zeugnis ablegen, aufrichtige Zeugen, Wahrheit vor Gericht] }

@@ -1,0 +1,8 @@
+- { ayah: 1, subjects: [Noah wird zu seinem Volk gesandt, Prophet Nuh, Geschichte von Noah, Warnung vor der Strafe] }
+- { ayah: 5, subjects: [Noah ruft Tag und Nacht, Ausdauer in der Dawa, unermüdlich einladen, Geduld von Nuh] }
+- { ayah: 10, subjects: [Istighfar, Astaghfirullah, Allah um Vergebung bitten, Nutzen der Bitte um Vergebung, Rat von Noah] }
+- { ayah: 12, subjects: [Wohlstand und Kinder durch Istighfar, mehr Rizq, Segen der Vergebungsbitte, Baraka] }
+- { ayah: 14, subjects: [in Stufen erschaffen, Entwicklungsphasen des Menschen, Werden des Menschen, Schöpfung in Etappen] }
+- { ayah: 16, subjects: [Mond als Licht und Sonne als Lampe, Mondlicht, Sonnenlicht, Unterschied von Sonne und Mond] }
+- { ayah: 23, subjects: [Götzen des Volkes von Noah, Wadd und Suwa, Yaghuth und Yauq und Nasr, frühester Götzendienst] }
+- { ayah: 28, subjects: [Dua für die Eltern, Rabbighfir li wa li walidayya, Vergebung für alle Gläubigen, Bittgebet von Noah] }

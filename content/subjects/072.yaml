@@ -1,0 +1,6 @@
+- { ayah: 1, subjects: [Dschinn, Gibt es Dschinn, Dschinn lauschen dem Koran, Jinn, Cin, Geister und unsichtbare Wesen] }
+- { ayah: 6, subjects: [Schutz bei Dschinn suchen, Geisterbeschwörung, Okkultismus, Kontakt mit Dschinn schadet] }
+- { ayah: 11, subjects: [gute und böse Dschinn, Sind alle Dschinn böse, Arten von Dschinn, rechtschaffene Dschinn] }
+- { ayah: 18, subjects: [Moscheen gehören Allah, niemanden neben Allah anrufen, Masdschid, Dua nur an Allah] }
+- { ayah: 21, subjects: [Prophet kann weder schaden noch nützen, Grenzen der Macht Muhammads, nur Allah hat Macht, Demut des Gesandten] }
+- { ayah: 26, subjects: [Allah allein kennt das Verborgene, Ghaib, Zukunft bleibt geheim, verborgenes Wissen] }

@@ -1,0 +1,6 @@
+- { ayah: 2, subjects: [Nachtgebet, Tahadschud, Qiyam al-Lail, nachts aufstehen und beten, Teheccüd] }
+- { ayah: 4, subjects: [Koran langsam rezitieren, Tartil, Tadschwid, Wie liest man den Koran richtig, Tajweed] }
+- { ayah: 6, subjects: [Stille der Nacht, Wirkung des Nachtgebets, beste Zeit zum Rezitieren, Sammlung in der Nacht] }
+- { ayah: 8, subjects: [sich ganz Allah widmen, Rückzug zum Gedenken, Allahs Namen nennen, innere Einkehr] }
+- { ayah: 10, subjects: [auf schöne Weise Abstand nehmen, Gerede ertragen, ich werde ständig kritisiert, sich von verletzenden Menschen distanzieren] }
+- { ayah: 20, subjects: [lest vom Koran was euch leichtfällt, Erleichterung beim Nachtgebet, Wie viel Koran soll ich lesen, Rücksicht auf Kranke und Reisende, Gutes findet man bei Allah wieder] }

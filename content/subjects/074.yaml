@@ -1,0 +1,6 @@
+- { ayah: 1, subjects: [o du Zugedeckter, Muddaththir, frühe Offenbarung, Berufung des Propheten] }
+- { ayah: 4, subjects: [Kleidung reinigen, Sauberkeit, Hygiene, Tahara] }
+- { ayah: 6, subjects: [Gutes nicht vorhalten, geben ohne mehr zu erwarten, eigene Leistung nicht überschätzen, Uneigennützigkeit] }
+- { ayah: 30, subjects: [Zahl 19, neunzehn Engel, Wächter der Hölle, Wie viele Engel bewachen die Hölle] }
+- { ayah: 38, subjects: [jeder haftet für seine Taten, Seele als Pfand, Rechenschaft, Konsequenzen des Handelns] }
+- { ayah: 43, subjects: [wir gehörten nicht zu den Betenden, Warum kommt man in die Hölle, Strafe für das Nichtbeten, Gebet unterlassen] }

@@ -1,0 +1,7 @@
+- { ayah: 2, subjects: [Gewissen, sich selbst tadelnde Seele, Nafs lawwama, Gewissensbisse] }
+- { ayah: 4, subjects: [Fingerspitzen, Fingerabdruck, Auferstehung bis ins Detail, Einzigartigkeit des Menschen] }
+- { ayah: 9, subjects: [Sonne und Mond werden vereint, Zeichen des Weltendes, Ende der Gestirne, Himmel am Jüngsten Tag] }
+- { ayah: 14, subjects: [der Mensch kennt sich selbst, Zeuge gegen sich selbst, Selbstbetrug, ehrlich zu sich sein] }
+- { ayah: 17, subjects: [Sammlung des Korans, Allah bewahrt den Koran, Wie behielt der Prophet die Offenbarung, Zusammenstellung der Verse] }
+- { ayah: 23, subjects: [Allah sehen, Werden wir Gott im Paradies sehen, Gottesschau, Blick zum Herrn] }
+- { ayah: 36, subjects: [Bleibt der Mensch sich selbst überlassen, Leben ohne Rechenschaft, kein zielloses Dasein, Verantwortung vor Gott] }

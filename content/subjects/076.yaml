@@ -1,0 +1,9 @@
+- { ayah: 1, subjects: [Zeit vor dem Menschen, als der Mensch nichts war, Wo war ich vor der Geburt, Anfang des Daseins] }
+- { ayah: 3, subjects: [freier Wille, Wahl zwischen Dank und Undank, Entscheidungsfreiheit, Allah zeigt den Weg] }
+- { ayah: 7, subjects: [Gelübde erfüllen, Nadhr, Adak, Versprechen an Allah halten] }
+- { ayah: 8, subjects: [Arme und Waisen speisen, Essen teilen, Umgang mit Gefangenen, Hungrigen helfen] }
+- { ayah: 9, subjects: [helfen ohne Dank zu erwarten, nur für Allah, reine Absicht, Ehrenamt, niemand dankt mir] }
+- { ayah: 13, subjects: [weder Hitze noch Kälte im Paradies, Wetter in Dschanna, Ruhe auf Liegen, angenehmes Klima] }
+- { ayah: 17, subjects: [Ingwer, Getränke im Paradies, Becher der Frommen, Gewürze im Koran] }
+- { ayah: 18, subjects: [Salsabil, Selsebil, Quelle im Paradies, Wasser in Dschanna] }
+- { ayah: 30, subjects: [menschlicher Wille und Allahs Wille, nichts geschieht ohne Allah, Vorherbestimmung und Freiheit, Maschia] }

@@ -1,0 +1,5 @@
+- { ayah: 8, subjects: [Sterne erlöschen, Ende des Kosmos, Zeichen des Jüngsten Tages, dunkler Himmel] }
+- { ayah: 13, subjects: [Tag der Entscheidung, Yaum al-Fasl, Termin des Gerichts, endgültiges Urteil] }
+- { ayah: 21, subjects: [Gebärmutter als sicherer Ort, geschützt im Mutterleib, Einnistung, Beginn der Schwangerschaft] }
+- { ayah: 25, subjects: [Erde birgt Lebende und Tote, Erde als Heimat, Wohnort und Grab, Erde nimmt alle auf] }
+- { ayah: 36, subjects: [keine Ausreden am Jüngsten Tag, zu spät für Entschuldigungen, Schweigen vor Gericht, keine Rechtfertigung] }

@@ -1,0 +1,7 @@
+- { ayah: 2, subjects: [die gewaltige Nachricht, an-Naba, Kunde von der Auferstehung, Amma] }
+- { ayah: 7, subjects: [Berge als Pflöcke, Wurzeln der Berge, Geologie, Wozu gibt es Berge] }
+- { ayah: 8, subjects: [als Paare erschaffen, Mann und Frau, Wir erschufen euch in Paaren, Zweisamkeit] }
+- { ayah: 9, subjects: [Schlaf zum Ausruhen, Warum schlafen wir, Erholung, Schlaf als Gabe] }
+- { ayah: 23, subjects: [Dauer der Hölle, Wie lange bleibt man in der Hölle, endlose Zeiten im Feuer, Ahqab] }
+- { ayah: 31, subjects: [Erfolg der Gottesfürchtigen, Paradies als Gewinn, Lohn der Taqwa, am Ziel ankommen] }
+- { ayah: 40, subjects: [wäre ich doch Staub, die eigenen Taten vor Augen, Bedauern des Leugners, nahe Strafe] }

@@ -1,0 +1,4 @@
+- { ayah: 24, subjects: [ich bin euer höchster Herr, Pharao erklärt sich zum Gott, Hochmut von Firaun, Machtwahn] }
+- { ayah: 30, subjects: [Erde ausgebreitet, Form der Erde, Dahaha, Erde bewohnbar gemacht] }
+- { ayah: 40, subjects: [Selbstbeherrschung, Nafs zügeln, Begierden widerstehen, ich kämpfe gegen Versuchungen, Disziplin, schlechte Gewohnheiten überwinden] }
+- { ayah: 46, subjects: [das Leben ist kurz, wie ein Abend oder ein Morgen, Zeit vergeht schnell, Rückblick auf die Dunya] }

@@ -1,0 +1,5 @@
+- { ayah: 1, subjects: [er runzelte die Stirn, Abasa, Allah tadelt den Propheten, sich von einem Fragenden abwenden] }
+- { ayah: 2, subjects: [der blinde Mann, Ibn Umm Maktum, Umgang mit Menschen mit Behinderung, niemanden übergehen, Sehbehinderung] }
+- { ayah: 24, subjects: [über das Essen nachdenken, Ernährung, Woher kommt unsere Nahrung, Lebensmittel wertschätzen] }
+- { ayah: 34, subjects: [Flucht vor der eigenen Familie am Jüngsten Tag, der Mensch flieht vor seinem Bruder, jeder ist mit sich beschäftigt, allein vor Gericht] }
+- { ayah: 38, subjects: [strahlende Gesichter, Freude am Jüngsten Tag, Glück der Geretteten, leuchtendes Antlitz] }

@@ -1,0 +1,5 @@
+- { ayah: 1, subjects: [Sonne erlischt, Takwir, Apokalypse, Ende der Sonne] }
+- { ayah: 5, subjects: [Tiere werden versammelt, Werden Tiere auferweckt, Tiere am Jüngsten Tag, Wildtiere] }
+- { ayah: 8, subjects: [lebendig begrabene Mädchen, Kindstötung, Lebensrecht der Töchter, Brauch der Dschahiliyya, Gewalt gegen Mädchen] }
+- { ayah: 18, subjects: [der Morgen atmet, Tagesanbruch, Schwur beim Morgen, Morgenröte] }
+- { ayah: 29, subjects: [ihr wollt nur wenn Allah will, Wille Gottes, Willensfreiheit, Qadar] }

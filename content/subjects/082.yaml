@@ -1,0 +1,4 @@
+- { ayah: 1, subjects: [Himmel zerbricht, Infitar, Weltuntergang, Beginn des Jüngsten Tages] }
+- { ayah: 6, subjects: [Was hat dich über deinen Herrn getäuscht, al-Karim, Allahs Großzügigkeit ausnutzen, sich von Gott entfernen] }
+- { ayah: 11, subjects: [Kiraman Katibin, Schreiberengel, Engel schreiben die Taten auf, edle Schreiber] }
+- { ayah: 19, subjects: [niemand kann einem anderen helfen, Was ist der Tag des Gerichts, Yaum ad-Din, Allah allein entscheidet] }

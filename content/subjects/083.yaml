@@ -1,0 +1,6 @@
+- { ayah: 1, subjects: [Betrug beim Wiegen und Messen, Betrüger im Handel, Abzocke, Geschäftsethik, Mutaffifin, Kunden übers Ohr hauen] }
+- { ayah: 7, subjects: [Sidschin, Buch der Sünder, Verzeichnis der Frevler, Siccin] }
+- { ayah: 14, subjects: [Rost auf dem Herzen, Sünden verdunkeln das Herz, schwarzer Fleck, Abstumpfung] }
+- { ayah: 18, subjects: [Illiyyun, Buch der Frommen, Verzeichnis der Rechtschaffenen, höchster Ort] }
+- { ayah: 26, subjects: [Moschus, um das Paradies wetteifern, Wettbewerb im Guten, versiegelter Trank] }
+- { ayah: 29, subjects: [Spott über Gläubige, wegen des Glaubens ausgelacht werden, Muslime verhöhnen, Spötter] }

@@ -1,0 +1,3 @@
+- { ayah: 6, subjects: [Mühe auf dem Weg zu Allah, Begegnung mit dem Herrn, Leben als Reise zu Gott, alle Anstrengung hat ein Ziel] }
+- { ayah: 8, subjects: [leichte Abrechnung, Hisab yasir, mildes Gericht, Rechenschaft der Gläubigen] }
+- { ayah: 19, subjects: [von Stufe zu Stufe, Wandel im Leben, Lebensabschnitte, nichts bleibt wie es ist] }

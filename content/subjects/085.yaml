@@ -1,0 +1,5 @@
+- { ayah: 1, subjects: [Sternbilder, Burudsch, Tierkreis, Schwur beim Himmel] }
+- { ayah: 4, subjects: [Leute des Grabens, Ashab al-Uchdud, Gläubige im Feuergraben, Verfolgung wegen des Glaubens] }
+- { ayah: 10, subjects: [Strafe für Verfolger, Folter an Gläubigen, Peiniger ohne Reue, Gerechtigkeit für Verfolgte] }
+- { ayah: 14, subjects: [al-Wadud, Allah ist liebevoll, Liebt Allah mich, Liebe Gottes, Vergebung und Liebe] }
+- { ayah: 22, subjects: [wohlverwahrte Tafel, Lauh al-Mahfuz, Levh-i Mahfuz, Koran ist geschützt] }

@@ -1,0 +1,4 @@
+- { ayah: 3, subjects: [durchdringender Stern, Tariq, Nachtstern, heller Stern] }
+- { ayah: 4, subjects: [Schutzengel, jede Seele hat einen Hüter, Engel wachen über uns, Hafaza] }
+- { ayah: 6, subjects: [Mensch aus Samenflüssigkeit, Zeugung, Woraus entsteht der Mensch, Fortpflanzung] }
+- { ayah: 9, subjects: [Geheimnisse kommen ans Licht, Absichten werden geprüft, Innerstes wird offengelegt, Tag der Enthüllung] }

@@ -1,0 +1,6 @@
+- { ayah: 1, subjects: [Subhana rabbiyal ala, Sabbihisma, Lobpreis in der Niederwerfung, Allah der Höchste] }
+- { ayah: 6, subjects: [Prophet vergisst den Koran nicht, Gedächtnis, Offenbarung behalten, Allah lehrt das Rezitieren] }
+- { ayah: 8, subjects: [Allah macht den Weg leicht, Leichtigkeit, Yusr, Hilfe beim Guten] }
+- { ayah: 14, subjects: [Erfolg durch Läuterung, sich innerlich reinigen, Tazkiya, an sich arbeiten] }
+- { ayah: 17, subjects: [das Jenseits ist besser und bleibt, Achira vor Dunya, Ewigkeit, Was zählt wirklich] }
+- { ayah: 19, subjects: [Schriften von Abraham und Moses, Suhuf, frühere Offenbarungen, Blätter von Ibrahim] }

@@ -1,0 +1,4 @@
+- { ayah: 6, subjects: [Dornen als Speise, Nahrung in der Hölle, Dari, Hunger der Höllenbewohner] }
+- { ayah: 17, subjects: [Kamel, Wie wurde das Kamel erschaffen, Tiere als Zeichen, Natur betrachten] }
+- { ayah: 20, subjects: [Ist die Erde flach, ausgebreitete Erde, Erdoberfläche, Landschaft als Zeichen] }
+- { ayah: 22, subjects: [kein Zwang zum Glauben, Prophet ist kein Aufseher, andere nicht kontrollieren, nur erinnern] }

@@ -1,0 +1,9 @@
+- { ayah: 1, subjects: [Morgendämmerung, Fadschr, Fajr, Schwur beim Morgengrauen] }
+- { ayah: 2, subjects: [die zehn Nächte, erste zehn Tage von Dhul-Hiddscha, gesegnete Tage, Zilhicce] }
+- { ayah: 7, subjects: [Iram, Stadt der Säulen, Volk Ad, untergegangene Stadt] }
+- { ayah: 14, subjects: [Allah entgeht kein Tyrann, dein Herr ist auf der Wacht, Kommen Unterdrücker davon, Mirsad] }
+- { ayah: 16, subjects: [Ist Armut eine Strafe, wenig Geld als Prüfung, Besitz zeigt nicht den Wert bei Allah, knappe Versorgung] }
+- { ayah: 19, subjects: [Erbe an sich reißen, Erbbetrug, Erbanteil anderer verzehren, Gier beim Nachlass] }
+- { ayah: 20, subjects: [Liebe zum Geld, Geldgier, Habsucht, am Besitz hängen] }
+- { ayah: 27, subjects: [o du beruhigte Seele, Nafs mutmainna, Seelenfrieden, Tod eines Gläubigen, Trost im Trauerfall, ein geliebter Mensch ist gestorben] }
+- { ayah: 28, subjects: [kehre zufrieden zu deinem Herrn zurück, Irdschii ila rabbiki, Heimkehr der Seele, Beileid, Abschied von Verstorbenen] }

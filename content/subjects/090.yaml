@@ -1,0 +1,5 @@
+- { ayah: 4, subjects: [der Mensch ist in Mühsal erschaffen, Warum ist das Leben so schwer, Anstrengung gehört zum Leben, Kabad] }
+- { ayah: 10, subjects: [zwei Wege, Wahl zwischen Gut und Böse, moralische Entscheidung, Richtig und Falsch erkennen] }
+- { ayah: 13, subjects: [Sklaven befreien, Sklaverei im Islam, der steile Weg, Freiheit schenken] }
+- { ayah: 14, subjects: [Hungernde speisen, Hungersnot, humanitäre Hilfe, Essen spenden] }
+- { ayah: 17, subjects: [einander zu Geduld und Barmherzigkeit anhalten, Mitgefühl, Empathie, füreinander da sein] }

@@ -1,0 +1,3 @@
+- { ayah: 8, subjects: [Gut und Böse in der Seele, innerer Kompass, angeborenes Gewissen, Nafs] }
+- { ayah: 9, subjects: [Seele reinigen, Tazkiyat an-Nafs, ein besserer Mensch werden, Charakterbildung, Persönlichkeitsentwicklung] }
+- { ayah: 14, subjects: [Thamud töten die Kamelstute, Untergang des Volkes von Salih, Frevel an einem Tier, Strafe der Thamud] }

@@ -1,0 +1,4 @@
+- { ayah: 4, subjects: [Menschen streben nach Verschiedenem, unterschiedliche Lebenswege, Ziele im Leben, verschiedene Bemühungen] }
+- { ayah: 7, subjects: [wer gibt dem wird es leicht gemacht, Lohn der Großzügigkeit, Erleichterung durch Spenden, leichter Weg] }
+- { ayah: 8, subjects: [Geiz, Knauserigkeit, meinen niemanden zu brauchen, Selbstgenügsamkeit] }
+- { ayah: 18, subjects: [Spenden reinigt, Besitz hingeben, Abu Bakr, Läuterung durch Geben] }

@@ -1,0 +1,10 @@
+- { ayah: 1, subjects: [Duha, heller Vormittag, Schwur beim Morgenlicht, Wad-Duha] }
+- { ayah: 3, subjects: [dein Herr hat dich nicht verlassen, ich fühle mich von Allah verlassen, Hasst Allah mich, ich bin traurig, ich bin deprimiert, Trost, ich fühle mich ungeliebt, Ma waddaaka rabbuka, Depression, Einsamkeit] }
+- { ayah: 4, subjects: [das Kommende ist besser als das Jetzige, das Beste kommt noch, Hoffnung auf das Jenseits, Zuversicht] }
+- { ayah: 5, subjects: [dein Herr wird dir geben und du wirst zufrieden sein, Wa lasaufa yutika, ich warte auf bessere Zeiten, Zufriedenheit, alles wird gut] }
+- { ayah: 6, subjects: [Prophet als Waisenkind, Kindheit von Muhammad, ich habe meine Eltern verloren, Allah gibt Geborgenheit] }
+- { ayah: 7, subjects: [Er fand dich suchend und leitete dich, ich fühle mich verloren, ich bin orientierungslos, den Weg finden] }
+- { ayah: 8, subjects: [aus Armut zu Auskommen, Allah macht reich, Armut des Propheten, an frühere Hilfe denken] }
+- { ayah: 9, subjects: [Waisen gut behandeln, Waisenkinder nicht unterdrücken, Yatim, Schutz elternloser Kinder] }
+- { ayah: 10, subjects: [Bettler nicht abweisen, freundlich zu Bittenden, Umgang mit Obdachlosen, Fragende nicht anfahren] }
+- { ayah: 11, subjects: [von Allahs Gaben erzählen, Dankbarkeit zeigen, über Segen sprechen, Nima] }

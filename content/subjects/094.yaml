@@ -1,0 +1,6 @@
+- { ayah: 1, subjects: [Weitung der Brust, Alam naschrah, Inschirah, mir ist eng ums Herz, ich fühle mich bedrückt] }
+- { ayah: 2, subjects: [Allah nimmt die Last ab, ich trage eine schwere Last, ich stehe unter Druck, Entlastung] }
+- { ayah: 4, subjects: [Ansehen des Propheten, erhöhter Name Muhammads, Ehre von Allah, Ruhm des Gesandten] }
+- { ayah: 5, subjects: [mit der Erschwernis kommt Erleichterung, Inna maal usri yusra, ich mache eine schwere Zeit durch, Hoffnung, ich bin gestresst, ich bin überfordert, es wird wieder besser, Trost in der Not, nicht aufgeben] }
+- { ayah: 6, subjects: [nach jeder Schwierigkeit kommt Erleichterung, Inna maal usri yusra, schwere Zeiten gehen vorbei, mir geht es schlecht, Licht am Ende des Tunnels, Mut machen, Her zorlukla beraber bir kolaylık] }
+- { ayah: 7, subjects: [nach getaner Arbeit weiterstreben, freie Zeit nutzen, Produktivität, Fleiß im Gottesdienst] }

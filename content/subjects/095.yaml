@@ -1,0 +1,3 @@
+- { ayah: 1, subjects: [Feige und Olive, Früchte im Koran, Tin und Zaitun, Schwur bei der Feige] }
+- { ayah: 4, subjects: [Mensch in bester Form erschaffen, Ahsani taqwim, ich finde mich hässlich, Selbstwert, Schönheit des Menschen, ich fühle mich wertlos, den eigenen Körper annehmen] }
+- { ayah: 8, subjects: [Allah ist der gerechteste Richter, Ahkam al-Hakimin, Weisheit Gottes, letztes Urteil] }

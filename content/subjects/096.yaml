@@ -1,0 +1,7 @@
+- { ayah: 1, subjects: [Iqra, lies im Namen deines Herrn, erste Offenbarung, Welcher Vers wurde zuerst offenbart, Höhle Hira, Lesen und Lernen, Bildung, Ikra] }
+- { ayah: 2, subjects: [Alaq, Blutklumpen, Mensch aus einem Anhängsel, frühes Embryo] }
+- { ayah: 4, subjects: [Lehren mit dem Stift, Schreiben lernen, Schrift als Gabe, Qalam] }
+- { ayah: 5, subjects: [Allah lehrt den Menschen, Ursprung des Wissens, Neues lernen, Erkenntnis] }
+- { ayah: 7, subjects: [sich für unabhängig halten, Reichtum macht übermütig, meinen Gott nicht zu brauchen, Selbstherrlichkeit] }
+- { ayah: 14, subjects: [Allah sieht dich, Weiß er nicht dass Allah sieht, nichts bleibt unbeobachtet, Muraqaba] }
+- { ayah: 19, subjects: [wirf dich nieder und komm näher, Nähe zu Allah im Sudschud, Niederwerfung, Secde] }

@@ -1,0 +1,4 @@
+- { ayah: 1, subjects: [Lailat al-Qadr, Nacht der Bestimmung, Kadir Gecesi, Wann wurde der Koran offenbart, Schicksalsnacht, Laylatul Qadr] }
+- { ayah: 3, subjects: [besser als tausend Monate, Wert von Lailat al-Qadr, wichtigste Nacht im Ramadan, Kadir Gecesi, heiligste Nacht] }
+- { ayah: 4, subjects: [Engel steigen herab, Gabriel in der Nacht der Bestimmung, Was geschieht in Lailat al-Qadr, der Geist] }
+- { ayah: 5, subjects: [Frieden bis zur Morgendämmerung, Nacht des Friedens, Wie lange dauert Lailat al-Qadr, Salam] }

@@ -1,0 +1,3 @@
+- { ayah: 5, subjects: [aufrichtig Allah dienen, Ichlas, Niyya, Kern der Religion, Gebet und Zakat, reine Absicht] }
+- { ayah: 7, subjects: [die besten Geschöpfe, Chair al-Bariyya, Glaube und gute Werke, Wer sind die besten Menschen] }
+- { ayah: 8, subjects: [Allah ist mit ihnen zufrieden, Radiyallahu anhum, Wohlgefallen Allahs, Garten Eden] }

@@ -1,0 +1,4 @@
+- { ayah: 1, subjects: [Erdbeben, Zalzala, letztes Beben der Erde, Zilzal] }
+- { ayah: 4, subjects: [die Erde berichtet, Erde als Zeugin, Orte bezeugen unsere Taten, sprechende Erde] }
+- { ayah: 7, subjects: [jede kleine gute Tat zählt, Gutes im Gewicht eines Atoms, nichts geht verloren, Lohnen sich kleine Taten, Stäubchen Gutes] }
+- { ayah: 8, subjects: [auch kleinste Sünden zählen, Böses im Gewicht eines Atoms, jede Tat hat Folgen, Stäubchen Böses] }

@@ -1,0 +1,3 @@
+- { ayah: 1, subjects: [Pferde, schnaubende Rosse, Adiyat, galoppierende Streitrosse] }
+- { ayah: 6, subjects: [Undankbarkeit des Menschen, undankbar gegenüber Allah, Gaben vergessen, Kanud] }
+- { ayah: 8, subjects: [Liebe zum Reichtum, Gier, Eigennutz, Habgier] }

@@ -1,0 +1,3 @@
+- { ayah: 4, subjects: [Menschen wie verstreute Motten, al-Qaria, Chaos am Jüngsten Tag, große Katastrophe] }
+- { ayah: 6, subjects: [schwere Waagschalen, Gewicht guter Taten, Mizan, Wiegen der Werke] }
+- { ayah: 9, subjects: [Hawiya, Abgrund der Hölle, Folge leichter Waagschalen, Sturz ins Feuer] }

@@ -1,0 +1,3 @@
+- { ayah: 1, subjects: [immer mehr haben wollen, Takathur, Konsumrausch, Gier, Wettstreit um Reichtum, Hamsterrad] }
+- { ayah: 2, subjects: [bis ihr die Gräber besucht, Friedhof, Streben bis zum Tod, Grab] }
+- { ayah: 8, subjects: [Rechenschaft über Wohltaten, nach jedem Genuss gefragt werden, Wohlstand verpflichtet, Luxus] }

@@ -1,0 +1,3 @@
+- { ayah: 1, subjects: [Schwur bei der Zeit, Wal Asr, Wert der Zeit, Lebenszeit nutzen] }
+- { ayah: 2, subjects: [der Mensch ist im Verlust, verlorene Lebenszeit, Zeit verschwenden, Chusr] }
+- { ayah: 3, subjects: [einander zu Wahrheit und Geduld ermahnen, vier Bedingungen des Erfolgs, Glaube und gute Taten, Wer wird gerettet, Sabr, guter Rat unter Freunden] }

@@ -1,0 +1,3 @@
+- { ayah: 1, subjects: [Lästerer und Spötter, andere schlechtmachen, Humaza, sticheln und nörgeln] }
+- { ayah: 2, subjects: [Geld horten, Reichtum anhäufen und zählen, Raffgier, Geizhals] }
+- { ayah: 4, subjects: [Hutama, zermalmendes Feuer, Namen der Hölle, Strafe für Raffgierige] }

@@ -1,0 +1,2 @@
+- { ayah: 1, subjects: [Elefant, Abraha, Angriff auf die Kaaba, Jahr des Elefanten, Ashab al-Fil, Allah schützt die Kaaba] }
+- { ayah: 3, subjects: [Ababil, Ebabil, Vogelschwärme werfen Steine, Vögel besiegen das Elefantenheer] }

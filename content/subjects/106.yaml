@@ -1,0 +1,2 @@
+- { ayah: 2, subjects: [Karawanen der Quraisch, Winterreise und Sommerreise, Handel in Mekka, Kureyş] }
+- { ayah: 4, subjects: [Nahrung und Sicherheit, Schutz vor Hunger und Angst, dankbar für Frieden, Grundbedürfnisse] }

@@ -1,0 +1,5 @@
+- { ayah: 2, subjects: [Waisen wegstoßen, Herzlosigkeit, Härte gegen Schwache, Kennzeichen der Leugner] }
+- { ayah: 3, subjects: [Armen nicht helfen, Gleichgültigkeit gegenüber Hunger, soziale Kälte, zur Armenspeisung anhalten] }
+- { ayah: 5, subjects: [nachlässig im Gebet, Gebet aufschieben, Gebetszeit verpassen, wehe den Betenden] }
+- { ayah: 6, subjects: [Riya, Augendienerei, beten um gesehen zu werden, Frömmigkeit zur Schau stellen, Scheinheiligkeit] }
+- { ayah: 7, subjects: [kleine Hilfe verweigern, Maun, Nachbarschaftshilfe, nichts ausleihen wollen] }

@@ -1,0 +1,3 @@
+- { ayah: 1, subjects: [Kauthar, Kevser, Fluss im Paradies, Fülle des Guten, Inna atainakal kauthar, kürzeste Sure] }
+- { ayah: 2, subjects: [bete und opfere, Kurban, Opfertier schlachten, Opferfest] }
+- { ayah: 3, subjects: [Hasser des Propheten, Abtar, Feinde bleiben ohne Nachruhm, Antwort auf Spott über Muhammad] }

@@ -1,0 +1,2 @@
+- { ayah: 1, subjects: [Kafirun, Qul ya ayyuhal kafirun, Anrede an die Ungläubigen, Abgrenzung im Glauben] }
+- { ayah: 6, subjects: [euch eure Religion und mir meine, Lakum dinukum wa liya din, Religionsfreiheit, Toleranz, andere Religionen, jedem sein Glaube, leben und leben lassen] }

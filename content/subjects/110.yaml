@@ -1,0 +1,3 @@
+- { ayah: 1, subjects: [Allahs Hilfe und der Sieg, Eroberung von Mekka, Idha dschaa nasrullah, Nasr] }
+- { ayah: 2, subjects: [Menschen nehmen in Scharen den Islam an, Ausbreitung des Islam, konvertieren, Muslim werden] }
+- { ayah: 3, subjects: [Demut im Erfolg, Lobpreis und Istighfar nach dem Sieg, Abschluss der Sendung des Propheten, Subhanallahi wa bihamdihi] }

@@ -1,0 +1,2 @@
+- { ayah: 1, subjects: [Abu Lahab, Ebu Leheb, Onkel und Feind des Propheten, Tabbat, Tebbet] }
+- { ayah: 4, subjects: [Frau von Abu Lahab, Umm Dschamil, Holzträgerin, Feindin des Propheten] }

@@ -1,0 +1,4 @@
+- { ayah: 1, subjects: [Allah ist Einer, Qul huwallahu ahad, Tauhid, Einheit Gottes, Monotheismus, Wer ist Allah, Ichlas, Ikhlas, Kulhüvallah, es gibt nur einen Gott] }
+- { ayah: 2, subjects: [as-Samad, Allah braucht nichts und niemanden, alle sind auf Allah angewiesen, der Absolute] }
+- { ayah: 3, subjects: [Allah hat keine Kinder und keine Eltern, Hat Gott einen Sohn, Wer hat Allah erschaffen, Lam yalid wa lam yulad, weder gezeugt noch geboren] }
+- { ayah: 4, subjects: [niemand ist Allah ebenbürtig, Einzigartigkeit Gottes, unvergleichlich, Kufuwan ahad] }

@@ -1,0 +1,5 @@
+- { ayah: 1, subjects: [Schutzsure, Qul audhu bi rabbil falaq, Felak, Zuflucht bei Allah, Ruqya, Schutzgebet vor dem Schlafen, Muawwidhatan] }
+- { ayah: 2, subjects: [Schutz vor allem Bösen, Dua gegen Unheil, Schutz vor Gefahren, ich fühle mich unsicher] }
+- { ayah: 3, subjects: [Schutz in der Nacht, ich habe Angst im Dunkeln, Übel der Finsternis, nächtliche Furcht] }
+- { ayah: 4, subjects: [Schutz vor Zauberei, Sihr, schwarze Magie, Hexerei, Büyü, auf Knoten blasen] }
+- { ayah: 5, subjects: [Neid, Schutz vor Neidern, Hasad, böser Blick, Nazar, Missgunst und Eifersucht, jemand beneidet mich] }

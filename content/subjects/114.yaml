@@ -1,0 +1,4 @@
+- { ayah: 1, subjects: [Qul audhu bi rabbin nas, Schutzsure, Zuflucht beim Herrn der Menschen, Ruqya, letzte Sure, Muawwidhatan] }
+- { ayah: 4, subjects: [Einflüsterungen des Teufels, Waswas, Vesvese, Schutz vor Schaitan, ich habe Zwangsgedanken] }
+- { ayah: 5, subjects: [schlechte Gedanken, Flüstern im Herzen, mich plagen Zweifel, negative Gedanken loswerden] }
+- { ayah: 6, subjects: [Schutz vor Dschinn, Verführer unter Menschen und Dschinn, ich habe Angst vor Dschinn, schlechte Einflüsse] }
