@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { joinTransliteratedWords } from '@/domain/quran/verseText';
+import {
+  HELPING_VOWEL,
+  joinTransliteratedWords,
+  restoreInitialVowel,
+} from '@/domain/quran/verseText';
 
 import { formatRecordLocation } from '../assertions';
 import { ContentError, readContentList } from '../readContentFile';
@@ -24,12 +28,21 @@ function readCorrections(verses: VerseWords[]): Map<string, string> {
   return new Map(corrections.map(({ from, to }) => [from, to]));
 }
 
+function insertHelpingVowels(words: string[]): string[] {
+  return words.map((word, index) => {
+    const followsTanwin = words[index - 1]?.endsWith('n');
+    const hasElidedVowel = restoreInitialVowel(word) !== word;
+    return followsTanwin && hasElidedVowel ? HELPING_VOWEL + word : word;
+  });
+}
+
 /** Returns the display transliteration of each verse. */
 export function compileTransliterations(verses: VerseWords[]): string[] {
   const corrections = readCorrections(verses);
-  return verses.map(({ words }) =>
-    joinTransliteratedWords(
-      words.map(word => corrections.get(word.sourceTransliteration) ?? formatTransliteration(word)),
-    ),
-  );
+  return verses.map(verse => {
+    const words = verse.words.map(
+      word => corrections.get(word.sourceTransliteration) ?? formatTransliteration(word),
+    );
+    return joinTransliteratedWords(insertHelpingVowels(words));
+  });
 }
