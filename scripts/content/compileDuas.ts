@@ -15,10 +15,13 @@ const wordRangeSchema = z.strictObject({
   wordTo: positiveIntegerSchema.optional(),
 });
 
-const phraseSchema = z.union([
-  z.strictObject({ verse: wordRangeSchema, german: textSchema }),
-  z.strictObject({ arabic: textSchema, transliteration: textSchema, german: textSchema }),
-]);
+const phraseSchema = z.union(
+  [
+    z.strictObject({ verse: wordRangeSchema, german: textSchema }),
+    z.strictObject({ arabic: textSchema, transliteration: textSchema, german: textSchema }),
+  ],
+  'expected german with either a valid verse, or arabic and transliteration',
+);
 
 const recordSchema = z.strictObject({
   id: idSchema,
@@ -53,11 +56,11 @@ export function compileDuas(verses: Verse[]): Dua[] {
   );
 
   return records.map(({ location, ...record }) => {
-    const phrases = record.phrases.map(phrase =>
-      'verse' in phrase
-        ? { ...quoteVerse(verses, phrase.verse, location), german: phrase.german }
-        : phrase,
-    );
+    const phrases = record.phrases.map((phrase, index) => {
+      if (!('verse' in phrase)) return phrase;
+      const phraseLocation = `${location}, field phrases.${index}.verse`;
+      return { ...quoteVerse(verses, phrase.verse, phraseLocation), german: phrase.german };
+    });
     return { ...record, ...joinPhrases(phrases), phrases };
   });
 }

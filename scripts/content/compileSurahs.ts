@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Surah, SurahIntroduction } from '@/domain/quran/types';
+import { type Surah, SURAH_COUNT, type SurahIntroduction } from '@/domain/quran/types';
 
 import { formatRecordLocation, type LocatedValue } from './assertions';
 import { ContentError, readContentList } from './readContentFile';
@@ -44,6 +44,11 @@ export function compileSurahs(): CompiledSurahs {
       revelation: metadata.revelationType === 'Meccan' ? 'meccan' : 'medinan',
     };
   });
+  if (records.length !== SURAH_COUNT) {
+    throw new ContentError(
+      `content/${SURAHS_PATH}: expected ${SURAH_COUNT} records, received ${records.length}`,
+    );
+  }
   return {
     surahs,
     introductions: records.map(({ introduction, sourceName }) => ({

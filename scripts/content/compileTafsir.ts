@@ -23,7 +23,7 @@ export interface CompiledNote {
   location: string;
 }
 
-export function assertPassagesCoverSurah(
+function assertPassagesCoverSurah(
   relativePath: string,
   passages: Pick<TafsirNote, 'ayahFrom' | 'ayahTo'>[],
   verseCount: number,

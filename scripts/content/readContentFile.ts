@@ -1,7 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parseDocument } from 'yaml';
+import { parse } from 'yaml';
 import { z } from 'zod';
 
 const CONTENT_DIRECTORY = path.resolve(__dirname, '../../content');
@@ -23,20 +23,25 @@ function formatIssue({ path: issuePath, message, input }: z.core.$ZodIssue): str
   const recordNumber = isListRecord ? firstSegment + 1 : 1;
   const fieldPath = (isListRecord ? otherSegments : issuePath).join('.');
   const field = fieldPath ? `, field ${fieldPath}` : '';
-  const value = typeof input === 'object' ? '' : ` (value ${JSON.stringify(input)})`;
+  const value =
+    input === undefined || typeof input === 'object' ? '' : ` (value ${JSON.stringify(input)})`;
   return `record ${recordNumber}${field}: ${message}${value}`;
 }
 
-export function parseContent<Value>(
+function parseYaml(relativePath: string, yamlText: string): unknown {
+  try {
+    return parse(yamlText);
+  } catch (error) {
+    throw new ContentError(`content/${relativePath}: ${String(error)}`);
+  }
+}
+
+function parseContent<Value>(
   relativePath: string,
   yamlText: string,
   schema: z.ZodType<Value>,
 ): Value {
-  const document = parseDocument(yamlText);
-  const [syntaxError] = document.errors;
-  if (syntaxError) throw new ContentError(`content/${relativePath}: ${syntaxError.message}`);
-
-  const result = schema.safeParse(document.toJS(), { reportInput: true });
+  const result = schema.safeParse(parseYaml(relativePath, yamlText), { reportInput: true });
   if (result.success) return result.data;
   throw new ContentError(
     result.error.issues.map(issue => `content/${relativePath}: ${formatIssue(issue)}`).join('\n'),
@@ -44,8 +49,10 @@ export function parseContent<Value>(
 }
 
 export function readContentFile<Value>(relativePath: string, schema: z.ZodType<Value>): Value {
-  const yamlText = readFileSync(path.join(CONTENT_DIRECTORY, relativePath), 'utf8');
-  return parseContent(relativePath, yamlText, schema);
+  const filePath = path.join(CONTENT_DIRECTORY, relativePath);
+  if (!existsSync(filePath)) throw new ContentError(`content/${relativePath}: file does not exist`);
+  // TextDecoder removes the byte order mark that Windows editors add.
+  return parseContent(relativePath, new TextDecoder().decode(readFileSync(filePath)), schema);
 }
 
 export function readContentList<Value>(

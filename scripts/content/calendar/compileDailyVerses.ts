@@ -18,7 +18,7 @@ const recordSchema = z.strictObject({
   closingDuaId: idSchema,
 });
 
-export function resolveDailyVerse(
+function resolveDailyVerse(
   { record, location }: LocatedRecord<z.infer<typeof recordSchema>>,
   notes: TafsirNote[],
   duas: Pick<Dua, 'id' | 'premium'>[],

@@ -12,7 +12,7 @@ export interface LocatedRecord<Value> {
   location: string;
 }
 
-export function assertMonthIsComplete(
+function assertMonthIsComplete(
   relativePath: string,
   records: CalendarRecord[],
   dayCount: number,

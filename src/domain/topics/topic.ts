@@ -37,9 +37,10 @@ const quizCardSchema = baseCardSchema
     correctIndex: z.int().min(0),
     explanation: textSchema.optional(),
   })
-  .refine(card => card.correctIndex < card.options.length, {
-    path: ['correctIndex'],
-    message: 'is out of range for options',
+  .superRefine(({ correctIndex, options }, context) => {
+    if (correctIndex < options.length) return;
+    const message = `${correctIndex} is out of range for ${options.length} options`;
+    context.addIssue({ code: 'custom', path: ['correctIndex'], message });
   });
 
 const cardSchema = z.discriminatedUnion('type', [
