@@ -18,6 +18,7 @@ export interface PersistableStore<Data> {
 export class StorePersister<Data> {
   private status: 'loading' | 'writable' | 'readFailed' | 'newerVersion' = 'loading';
   private hasUnsavedChanges = false;
+  private activeLoad: Promise<void> | null = null;
   private activeWrite: Promise<void> | null = null;
   private corruptText: string | null = null;
 
@@ -30,18 +31,23 @@ export class StorePersister<Data> {
     store.subscribe(() => this.handleChange());
   }
 
-  /** Loads the stored value if that has not succeeded yet, and otherwise saves pending changes. */
+  /** Loads the stored value if that has not succeeded yet, and then saves pending changes. */
   async synchronize(): Promise<void> {
-    if (this.status !== 'writable') return this.loadValue();
+    if (this.status !== 'writable') {
+      // A second read could finish after a change and replace it with the older value.
+      this.activeLoad ??= this.loadValue();
+      await this.activeLoad;
+      this.activeLoad = null;
+    }
+    if (this.status !== 'writable') return;
     if (this.hasUnsavedChanges) this.activeWrite ??= this.saveChanges();
     await this.activeWrite;
   }
 
   private handleChange(): void {
-    if (this.status === 'loading') return;
-    if (this.status !== 'writable') return this.reportError(this.status);
     this.hasUnsavedChanges = true;
-    void this.synchronize();
+    if (this.status === 'writable') void this.synchronize();
+    else if (this.status !== 'loading') this.reportError(this.status);
   }
 
   private async loadValue(): Promise<void> {
@@ -54,16 +60,17 @@ export class StorePersister<Data> {
       return this.reportError('readFailed');
     }
 
-    const result =
-      storedText === null
-        ? { data: this.store.getState() }
-        : parseStoredValue(this.format, storedText);
-    if ('error' in result) {
-      this.status = result.error === 'corrupt' ? 'writable' : result.error;
-      this.corruptText = storedText;
-      return this.reportError(result.error);
+    if (storedText !== null) {
+      const result = parseStoredValue(this.format, storedText);
+      if ('error' in result) {
+        this.status = result.error === 'corrupt' ? 'writable' : result.error;
+        this.corruptText = result.error === 'corrupt' ? storedText : null;
+        return this.reportError(result.error);
+      }
+      // Changes made before the load are based on the defaults, so the stored value replaces them.
+      this.store.setState(result.data);
+      this.hasUnsavedChanges = false;
     }
-    this.store.setState(result.data);
     this.status = 'writable';
     this.reportError(null);
   }
