@@ -5,7 +5,7 @@ import {
   serializeBackup,
 } from '@/domain/backup/backupFile';
 import { mergeCollections } from '@/domain/collection/mergeCollections';
-import { MAX_BOOKMARK_COUNT } from '@/domain/collection/schemas';
+import { hasUniqueIds, MAX_BOOKMARK_COUNT } from '@/domain/collection/schemas';
 import type { PickedFile } from '@/services/backupFiles/BackupFileService';
 
 import type { Stores } from './createStores';
@@ -40,6 +40,8 @@ export async function importBackup(
   const { backup } = result;
   const local = stores.collection.getState();
   const { collection, skippedNoteCount } = mergeCollections(local, backup);
+  // An edited file can give the ID of a local bookmark to another target.
+  if (!hasUniqueIds(collection.bookmarks)) return { error: 'damaged' };
   if (collection.bookmarks.length > MAX_BOOKMARK_COUNT) return { error: 'tooManyBookmarks' };
 
   stores.collection.setState(collection);

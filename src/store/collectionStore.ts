@@ -25,6 +25,7 @@ interface CollectionState extends Collection {
   /** Returns the target's new or existing bookmark, or null at MAX_BOOKMARK_COUNT. */
   addBookmark(kind: BookmarkKind, targetId: string): Bookmark | null;
   deleteBookmark(bookmark: Bookmark): DeletedBookmark;
+  /** Changes nothing if the result would exceed MAX_BOOKMARK_COUNT. */
   restoreBookmark(deletedBookmark: DeletedBookmark): void;
   /** An empty note removes the existing one. */
   setNote(bookmarkId: string, note: string): void;
@@ -78,7 +79,10 @@ export function createCollectionStore({
         return deletedBookmark;
       },
 
-      restoreBookmark: deletedBookmark => set(restoreBookmark(get(), deletedBookmark)),
+      restoreBookmark(deletedBookmark) {
+        const collection = restoreBookmark(get(), deletedBookmark);
+        if (collection.bookmarks.length <= MAX_BOOKMARK_COUNT) set(collection);
+      },
 
       setNote(bookmarkId, text) {
         const note = noteSchema.parse(text) || undefined;
@@ -105,8 +109,10 @@ export function createCollectionStore({
 
       deleteList: listId => set({ lists: get().lists.filter(list => list.id !== listId) }),
 
-      addToList: (listId, bookmarkId) =>
-        updateList(listId, list => ({ itemIds: [...new Set([...list.itemIds, bookmarkId])] })),
+      addToList(listId, bookmarkId) {
+        if (!get().bookmarks.some(({ id }) => id === bookmarkId)) return;
+        updateList(listId, list => ({ itemIds: [...new Set([...list.itemIds, bookmarkId])] }));
+      },
 
       removeFromList: (listId, bookmarkId) =>
         updateList(listId, list => ({ itemIds: list.itemIds.filter(id => id !== bookmarkId) })),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { collectionSchema } from '../collection/schemas';
+import { collectionSchema, hasUniqueIds } from '../collection/schemas';
 import { parseJson } from '../parseJson';
 import { readingPositionSchema } from '../quran/readingPosition';
 import { topicProgressSchema } from '../topics/topicProgress';
@@ -16,7 +16,7 @@ const backupSchema = collectionSchema
     readingPosition: readingPositionSchema.nullable(),
     topicProgress: z.array(topicProgressSchema),
   })
-  .refine(({ bookmarks }) => new Set(bookmarks.map(({ id }) => id)).size === bookmarks.length);
+  .refine(({ bookmarks, lists }) => hasUniqueIds(bookmarks) && hasUniqueIds(lists));
 
 export type Backup = z.infer<typeof backupSchema>;
 export type BackupParseError = 'notABackup' | 'newerVersion' | 'damaged';

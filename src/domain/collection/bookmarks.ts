@@ -1,4 +1,5 @@
-import { type Bookmark, type BookmarkTarget, type Collection } from './schemas';
+import { mergeCollections } from './mergeCollections';
+import type { Bookmark, BookmarkTarget, Collection } from './schemas';
 
 /** What undo needs to put a deleted bookmark back where it was. */
 export interface DeletedBookmark {
@@ -38,14 +39,14 @@ export function deleteBookmark({ bookmarks, lists }: Collection, bookmarkId: str
   };
 }
 
-/** Reverses a deletion. It replaces a bookmark that was added for the same target since. */
+/** Reverses a deletion. A bookmark added for the same target since is merged into it. */
 export function restoreBookmark(
   collection: Collection,
   { bookmark, index, indexByListId }: DeletedBookmark,
 ): Collection {
   const duplicate = findBookmark(collection.bookmarks, bookmark);
   const { bookmarks, lists } = duplicate ? deleteBookmark(collection, duplicate.id) : collection;
-  return {
+  const restored = {
     bookmarks: insertAt(bookmarks, index, bookmark),
     lists: lists.map(list => {
       const itemIndex = indexByListId[list.id];
@@ -53,4 +54,6 @@ export function restoreBookmark(
       return { ...list, itemIds: insertAt(list.itemIds, itemIndex, bookmark.id) };
     }),
   };
+  if (!duplicate) return restored;
+  return mergeCollections(restored, { bookmarks: [duplicate], lists: collection.lists }).collection;
 }

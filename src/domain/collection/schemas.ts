@@ -10,6 +10,10 @@ export function countCharacters(text: string): number {
   return [...text.normalize('NFC')].length;
 }
 
+export function hasUniqueIds(items: readonly { id: string }[]): boolean {
+  return new Set(items.map(({ id }) => id)).size === items.length;
+}
+
 export const noteSchema = z
   .string()
   .trim()
