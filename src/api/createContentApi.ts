@@ -1,4 +1,4 @@
-import { create as createHttpClient } from 'axios';
+import { create as createHttpClient, HttpStatusCode } from 'axios';
 import { z } from 'zod';
 
 import { isoWeekSchema, topicSchema } from '@/domain/topics/topic';
@@ -43,15 +43,22 @@ export function createContentApi(apiUrl: string): ContentApi {
 
     async sendEvent(event) {
       const batch: Schemas['EventBatch'] = { events: [event] };
-      await client.post('/events', batch);
+      await client.post('/events', batch, {
+        validateStatus: status => status === HttpStatusCode.NoContent,
+      });
     },
 
     subscribeToTopicChanges(listener) {
       // A failed connection is dropped: the next tab focus connects and fetches again.
       const socket = new WebSocket(`${baseURL.replace(/^http/, 'ws')}/topics/updates`);
-      socket.addEventListener('open', () => listener());
-      socket.addEventListener('message', () => listener());
-      return () => socket.close();
+      socket.onopen = () => listener();
+      socket.onmessage = () => listener();
+      return () => {
+        // Android ignores close() during the handshake, so a socket that opens later closes then.
+        socket.onopen = () => socket.close();
+        socket.onmessage = null;
+        socket.close();
+      };
     },
 
     resolveImageUrl: imageUrl => client.getUri({ url: imageUrl }),
