@@ -1,10 +1,16 @@
 import { foldText } from '../text/foldText';
 import type { Dua } from './types';
 
+const SPACE_OUTSIDE_REFERENCE = /(?<!\d) | (?!\d)/g;
+/** Alif, hamza, tatweel, small waw and small ya, in which Uthmani and keyboard spelling differ. */
+const VARIABLE_ARABIC_LETTERS = /[\u0627\u0621\u0640\u06E5\u06E6]/g;
+
 /** Spacing and doubled letters vary between transliterations, so both are dropped. */
 function foldForMatching(text: string): string {
   return foldText(text)
-    .replaceAll(' ', '')
+    .replace(SPACE_OUTSIDE_REFERENCE, '')
+    .replace(VARIABLE_ARABIC_LETTERS, '')
+    .replaceAll('ى', 'ي')
     .replace(/(\D)\1+/g, '$1');
 }
 
@@ -21,7 +27,7 @@ export function createDuaFilter(duas: readonly Dua[]): (query: string) => Dua[] 
   });
 
   return query => {
-    const words = foldText(query).split(' ').map(foldForMatching);
+    const words = query.split(/\s+/).map(foldForMatching);
     const hasAllWords = (text: string): boolean => words.every(word => text.includes(word));
     const matches = entries.filter(entry => hasAllWords(entry.fullText));
     const headingMatches = matches.filter(entry => hasAllWords(entry.headingText));
