@@ -9,6 +9,6 @@ export function normalizeDigits(text: string): string {
 /** Parses an integer as people type it: with a sign, spaces, "1.000" or Arabic digits. */
 export function parseInteger(text: string): number | null {
   const normalized = normalizeDigits(text).trim().replace(/^[−–]/, '-');
-  if (!/^[+-]? ?(\d+|\d{1,3}(\.\d{3})+)$/.test(normalized)) return null;
+  if (!/^[+-]? ?(\d+|[1-9]\d{0,2}(\.\d{3})+)$/.test(normalized)) return null;
   return Number(normalized.replace(/[. ]/g, ''));
 }
