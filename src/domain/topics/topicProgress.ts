@@ -46,7 +46,10 @@ export function answerQuiz(
   topic: Topic,
   optionIndex: number,
 ): TopicProgress {
-  const quizAnswers = { [progress.lastCard]: optionIndex, ...progress.quizAnswers };
+  const quizAnswers: TopicProgress['quizAnswers'] = {
+    [progress.lastCard]: optionIndex,
+    ...progress.quizAnswers,
+  };
   const correctCards = topic.cards.filter(
     (card, index) => card.type === 'quiz' && card.correctIndex === quizAnswers[index],
   );
