@@ -1,0 +1,4 @@
+export interface HapticsService {
+  /** Vibrates once. Never rejects. */
+  playVibration(): Promise<void>;
+}
