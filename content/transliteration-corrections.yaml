@@ -17,3 +17,7 @@
 - { from: "sami'un", to: samī‘un }
 - { from: alimun, to: ‘alīmun }
 - { from: "l-s'mu", to: lismu }
+- { from: fa-iddāratum, to: faddāra’tum }
+- { from: l-khaba-a, to: l-khab’a }
+- { from: "al'aykati", to: l-aykati }
+- { from: majrahā, to: majrēhā }

@@ -3,13 +3,17 @@ import { buildCorpus } from './content/buildCorpus';
 import { compileDailyVerses } from './content/calendar/compileDailyVerses';
 import { compileHadith } from './content/calendar/compileHadith';
 import type { LocatedRecord } from './content/calendar/readCalendar';
+import { compileCities } from './content/cities/compileCities';
+import { compileCare } from './content/compileCare';
 import { compileDuas } from './content/compileDuas';
+import { compileSubjects } from './content/compileSubjects';
 import { compileSurahs } from './content/compileSurahs';
 import { compileTafsir } from './content/compileTafsir';
 import { compileTopics } from './content/compileTopics';
 import { compileWordData } from './content/compileWordData';
 import { compileQuran, groupBySurah } from './content/quran/compileQuran';
 import { ContentError } from './content/readContentFile';
+import { writeSearchIndexes } from './content/search/writeSearchIndexes';
 import { readQuranWords } from './content/sources/quranWords';
 import { writeJson, writeJsonChunks, writeServerCorpus } from './content/writeOutput';
 
@@ -52,11 +56,15 @@ function buildContent(): void {
   writeJson('roots.json', wordData.roots);
   writeJson('lemmas.json', wordData.lemmas);
   writeJson('occurrences.json', wordData.locationsByLemma);
+  writeJson('cities.json', compileCities());
+  writeJson('care.json', compileCare(verses));
+  writeSearchIndexes(verses);
   writeServerCorpus(
     buildCorpus(
       verses,
       compiledNotes,
       dailyVerses.flat().map(day => day.record),
+      compileSubjects(surahs),
     ),
   );
 

@@ -144,6 +144,7 @@
 
 - id: hopelessness
   title: Hoffnungslosigkeit
+  linksToHelp: true
   isGeneral: true
   verses: ['39:53', '94:5', '94:6', '42:28', '93:3', '65:3', '21:88', '15:55']
   keywords: hoffnungslos* verzweifelt verzweiflung verzweifle ausweglos* aussichtslos mutlos* hilflos* hopeless
@@ -161,6 +162,7 @@
 
 - id: overload
   title: Überforderung
+  linksToHelp: true
   isGeneral: true
   verses: ['2:286', '94:5', '94:6', '4:28', '20:26', '2:153', '54:10', '65:3']
   keywords: überforder* überlast* erschöpft erschöpfung *stress gestresst kraftlos müde ausgelaugt
@@ -348,6 +350,7 @@
 # No verse here counsels patience or forgiveness.
 - id: violence
   title: Erlebte Gewalt
+  linksToHelp: true
   verses: ['20:46', '93:3', '58:1', '4:148', '17:70', '26:169', '4:45']
   keywords: missbrauch missbraucht misshandelt misshandlung vergewaltigung belästigt bedroht trauma
   phrases:

@@ -2,6 +2,7 @@ import { splitArabicWords } from '@/domain/quran/arabicWords';
 import type { Verse, VerseReference } from '@/domain/quran/types';
 import type { DailyVerse } from '@/domain/today/types';
 
+import type { VerseSubjects } from './compileSubjects';
 import type { CompiledNote } from './compileTafsir';
 
 /** The input of the server's `import-corpus` command. */
@@ -9,13 +10,14 @@ interface Corpus {
   verses: (VerseReference & { wordCount: number; bubenheim: string; aburida: string })[];
   notes: { surah: number; ayahFrom: number; ayahTo: number; text: string; keywords: string[] }[];
   explanations: (VerseReference & { text: string })[];
-  subjects: (VerseReference & { subjects: string[] })[];
+  subjects: VerseSubjects[];
 }
 
 export function buildCorpus(
   verses: Verse[],
   notes: CompiledNote[],
   dailyVerses: DailyVerse[],
+  subjects: VerseSubjects[],
 ): Corpus {
   return {
     verses: verses.map(verse => ({
@@ -37,6 +39,6 @@ export function buildCorpus(
       ayah,
       text: explanation,
     })),
-    subjects: [],
+    subjects,
   };
 }

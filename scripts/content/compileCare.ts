@@ -72,6 +72,7 @@ export function compileCare(verses: Verse[]): CareContent {
   const situationSchema = z.strictObject({
     id: idSchema,
     title: textSchema.max(20),
+    linksToHelp: z.boolean().default(false),
     isGeneral: z.boolean().default(false),
     verses: verseListSchema,
     keywords: wordListSchema,

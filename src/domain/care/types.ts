@@ -31,6 +31,8 @@ export interface LifeSituation {
   id: string;
   title: string;
   verses: VerseReference[];
+  /** True shows the link to the crisis notice above the verses. */
+  linksToHelp: boolean;
 }
 
 export interface SituationRule {
