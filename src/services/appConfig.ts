@@ -1,28 +1,27 @@
 import Constants from 'expo-constants';
 import { z } from 'zod';
 
-const extraSchema = z.object({
-  apiUrl: z.url(),
-  /** Absent until the publisher enters their details in app.json. */
-  publisher: z
-    .object({
-      name: z.string(),
-      address: z.string(),
-      email: z.string(),
-      /** Further legally required lines, such as the representative, register and VAT ID. */
-      details: z.string().optional(),
-    })
-    .optional(),
+const publisherSchema = z.object({
+  name: z.string(),
+  address: z.string(),
+  email: z.string(),
+  /** Further legally required lines, such as the representative, the register and the VAT ID. */
+  details: z.array(z.string()).default([]),
 });
 
-const configSchema = z.object({ version: z.string(), extra: extraSchema });
+const appConfigSchema = z.object({
+  version: z.string(),
+  apiUrl: z.url().default('http://localhost:8000'),
+  /** Absent until the publisher enters their details in app.json. */
+  publisher: publisherSchema.optional(),
+});
 
-interface AppConfig extends z.infer<typeof extraSchema> {
-  version: string;
-}
+export type AppConfig = z.infer<typeof appConfigSchema>;
 
 /** Reads the values that the build embeds from the Expo app config. */
-export function getAppConfig(): AppConfig {
-  const { version, extra } = configSchema.parse(Constants.expoConfig);
-  return { version, ...extra };
+export function readAppConfig(): AppConfig {
+  return appConfigSchema.parse({
+    version: Constants.expoConfig?.version,
+    ...Constants.expoConfig?.extra,
+  });
 }

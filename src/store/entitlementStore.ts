@@ -9,7 +9,6 @@ import {
   type Subscription,
 } from '@/domain/premium/entitlement';
 import type { Plan } from '@/domain/premium/plans';
-import type { BillingService } from '@/services/billing/BillingService';
 
 import type { StoreDependencies } from './persistence/persistenceStore';
 
@@ -35,7 +34,7 @@ export function createEntitlementStore({
   billing,
   clock,
   persistStore,
-}: StoreDependencies & { billing: BillingService }): StoreApi<EntitlementState> {
+}: StoreDependencies): StoreApi<EntitlementState> {
   let nextSequenceNumber = 0;
   let cachedSequenceNumber = 0;
 

@@ -9,9 +9,10 @@ import {
   prayerSettingsSchema,
 } from '@/domain/prayer/prayerSettings';
 import type { AsrMadhab, Prayer, PrayerMethod } from '@/domain/prayer/types';
-import type { LocationService } from '@/services/location/LocationService';
 
 import type { StoreDependencies } from './persistence/persistenceStore';
+
+export const PRAYER_SETTINGS_KEY = 'versweise.prayerSettings';
 
 /** Actions throw on a value that the schema rejects. Forms validate first. */
 interface PrayerSettingsState extends PrayerSettings {
@@ -32,7 +33,7 @@ export function createPrayerSettingsStore({
   clock,
   location,
   persistStore,
-}: StoreDependencies & { location: LocationService }): StoreApi<PrayerSettingsState> {
+}: StoreDependencies): StoreApi<PrayerSettingsState> {
   // A city that is chosen while a GPS request is pending takes precedence over its result.
   let citySelectionCount = 0;
 
@@ -88,7 +89,7 @@ export function createPrayerSettingsStore({
     };
   });
   persistStore(store, {
-    key: 'versweise.prayerSettings',
+    key: PRAYER_SETTINGS_KEY,
     version: 1,
     schema: prayerSettingsSchema,
   });

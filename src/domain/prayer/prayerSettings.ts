@@ -57,6 +57,10 @@ export function selectPrayerConfig(settings: PrayerSettings): PrayerConfig | nul
   return { lat, lng, timeZone, countryCode, method, asrMadhab, offsetMinutes, hijriOffsetDays };
 }
 
+export function countReminders({ notify, reminderTime }: PrayerSettings): number {
+  return PRAYERS.filter(prayer => notify[prayer]).length + (reminderTime === null ? 0 : 1);
+}
+
 /** Whether the stored location is a GPS position near `coordinates`, in the same time zone. */
 export function isSameGpsLocation(
   settings: PrayerSettings,

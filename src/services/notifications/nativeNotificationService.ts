@@ -55,7 +55,12 @@ async function scheduleReminder(reminder: Reminder, alarmType: AlarmType): Promi
 
   const style = { type: AndroidStyle.BIGTEXT, text: body } as const;
   // Without a press action, a tap does not open the app on Android.
-  const android = { channelId: screen, pressAction: { id: 'default' }, style };
+  const android = {
+    channelId: screen,
+    smallIcon: 'notification_icon',
+    pressAction: { id: 'default' },
+    style,
+  };
   await notifee.createTriggerNotification(
     { id, title, body, data: { screen }, android, ios: { sound: 'default' } },
     { type: TriggerType.TIMESTAMP, timestamp: time.getTime(), alarmManager: { type: alarmType } },

@@ -31,6 +31,10 @@ export class StorePersister<Data> {
     store.subscribe(() => this.handleChange());
   }
 
+  isLoaded(): boolean {
+    return this.status === 'writable';
+  }
+
   /** Loads the stored value if that has not succeeded yet, and then saves pending changes. */
   async synchronize(): Promise<void> {
     if (this.status !== 'writable') {

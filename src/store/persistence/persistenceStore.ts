@@ -11,6 +11,8 @@ interface PersistenceState {
   persistStore<Data>(store: PersistableStore<NoInfer<Data>>, format: StoredFormat<Data>): void;
   /** Loads every store that is not loaded yet and saves every pending change. Never rejects. */
   synchronizeStores(): Promise<void>;
+  /** False while the store holds its defaults in place of a stored value that may be intact. */
+  isLoaded(key: string): boolean;
   dismissErrors(): void;
 }
 
@@ -22,7 +24,7 @@ export interface StoreDependencies extends Services {
 export function createPersistenceStore(
   services: Pick<Services, 'storage' | 'clock'>,
 ): StoreApi<PersistenceState> {
-  const persisters: Pick<StorePersister<unknown>, 'synchronize'>[] = [];
+  const persisters = new Map<string, StorePersister<unknown>>();
 
   return createStore<PersistenceState>((set, get) => {
     function reportError(key: string, error: StorageError | null): void {
@@ -36,14 +38,17 @@ export function createPersistenceStore(
       errorByKey: {},
 
       persistStore(store, format) {
-        persisters.push(
+        persisters.set(
+          format.key,
           new StorePersister(store, format, services, error => reportError(format.key, error)),
         );
       },
 
       async synchronizeStores() {
-        await Promise.all(persisters.map(persister => persister.synchronize()));
+        await Promise.all([...persisters.values()].map(persister => persister.synchronize()));
       },
+
+      isLoaded: key => persisters.get(key)?.isLoaded() ?? false,
 
       dismissErrors: () => set({ errorByKey: {} }),
     };
