@@ -54,12 +54,12 @@ export function OptionCard({
 
 const useStyles = createThemedStyles(colors => ({
   card: {
-    minHeight: 58,
+    minHeight: 54,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
     borderRadius: radii.button,
     borderWidth: 1,
     borderBottomWidth: 3,

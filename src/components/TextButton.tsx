@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 interface TextButtonProps {
   label: string;
   onPress: () => void;
+  'aria-label'?: string;
   role?: 'button' | 'link';
   icon?: LucideIcon;
   color?: ColorName;

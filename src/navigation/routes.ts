@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Today: undefined;
+  Discover: undefined;
   Quran: undefined;
   Duas: undefined;
   Tools: undefined;
@@ -15,10 +16,23 @@ export type StackParamList = {
   DuaDetail: { duaId: string };
   Collection: undefined;
   CollectionList: { listId: string };
+  Search: undefined;
+  CrisisHelp: undefined;
+  TopicPlayer: { topicId: string };
+  Paywall: undefined;
+  PrayerTimes: undefined;
+  PrayerMonth: undefined;
+  PrayerCalculation: undefined;
+  CitySearch: undefined;
+  Qibla: undefined;
+  Tasbih: undefined;
+  Reminders: undefined;
   Settings: undefined;
   Backup: undefined;
   Disclaimer: undefined;
   Privacy: undefined;
+  Terms: undefined;
+  Imprint: undefined;
   NotFound: undefined;
 };
 

@@ -19,6 +19,8 @@ const constantColors = {
   nightOutline: '#FFFFFF38',
   onNight: '#FFFFFF',
   onNightMuted: '#D5DCE6',
+  successOnNight: '#6FD19C',
+  north: '#F39B8F',
   cream: '#FFFBF0',
   coverText: '#FFF1C2',
   backdrop: '#000000',
@@ -72,6 +74,11 @@ export const darkColors: Colors = {
 export const nightGradient = {
   colors: ['#0F1B2A', '#122134', '#172A42', '#243850', '#545345', '#6A6040'],
   locations: [0, 0.22, 0.45, 0.68, 0.88, 1],
+} as const;
+
+export const statusBarGradient = {
+  colors: ['#0F1B2A', '#0F1B2AD9', '#0F1B2A00'],
+  locations: [0, 0.65, 1],
 } as const;
 
 export const panelGradients = {

@@ -1,21 +1,14 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '@/theme';
+import { spacing, statusBarGradient } from '@/theme';
 
 /** Keeps a light status bar readable after a NightHeader has scrolled away. Render it last. */
 export function StatusBarBackdrop(): ReactElement {
-  const styles = useStyles();
-  return <View style={[styles.backdrop, { height: useSafeAreaInsets().top }]} />;
+  const height = useSafeAreaInsets().top + spacing.sm;
+  return <LinearGradient {...statusBarGradient} style={[styles.backdrop, { height }]} />;
 }
 
-const useStyles = createThemedStyles(colors => ({
-  backdrop: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: colors.nightSurface,
-  },
-}));
+const styles = StyleSheet.create({ backdrop: { position: 'absolute', top: 0, left: 0, right: 0 } });

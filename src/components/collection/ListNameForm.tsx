@@ -42,7 +42,6 @@ export function ListNameForm({ list, onSubmit }: ListNameFormProps): ReactElemen
         placeholder={t('lists.namePlaceholder')}
         defaultValue={list?.name}
         error={error}
-        autoFocus
         enterKeyHint="done"
         onChangeText={setName}
         onSubmitEditing={submitName}

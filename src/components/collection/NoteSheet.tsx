@@ -54,7 +54,6 @@ export function NoteSheet({ target, onClose }: NoteSheetProps): ReactElement {
         hint={t('note.length', counts)}
         error={isValid ? undefined : t('note.tooLong', counts)}
         multiline
-        autoFocus
         onChangeText={setDraft}
       />
       {isConfirmingDiscard && (

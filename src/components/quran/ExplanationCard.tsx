@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginVertical: -spacing.sm,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.sm,
   },
   source: { flex: 1 },
 });

@@ -4,7 +4,15 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, use, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +24,7 @@ import { SheetBackdrop } from './SheetBackdrop';
 import { SheetBackground } from './SheetBackground';
 import { SheetHandle } from './SheetHandle';
 import { OpenSheetCountContext } from './SheetHost';
+import { SheetSettledContext } from './SheetSettledContext';
 
 interface SheetProps {
   children: ReactNode;
@@ -51,6 +60,7 @@ export function Sheet({
   const isScreenFocused = useIsFocused();
   const animatedIndex = useSharedValue(-1);
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const [hasSettled, setHasSettled] = useState(false);
   const closeSheet = useEffectEvent(onClose);
 
   useEffect(() => {
@@ -92,6 +102,7 @@ export function Sheet({
           enablePanDownToClose={closesOnSwipe}
           keyboardBlurBehavior="restore"
           topInset={insets.top + spacing.xl}
+          onChange={() => setHasSettled(true)}
           onClose={onClose}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
@@ -111,7 +122,7 @@ export function Sheet({
                     {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
                   </View>
                 )}
-                {children}
+                <SheetSettledContext value={hasSettled}>{children}</SheetSettledContext>
               </View>
             </NavigationContext>
           </BottomSheetScrollView>

@@ -19,7 +19,7 @@ export function SheetBackdrop({
 }: SheetBackdropProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const maxOpacity = dimsScreen ? 0.45 : 0.08;
+  const maxOpacity = dimsScreen ? 0.45 : 0.04;
   const fade = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, maxOpacity], 'clamp'),
   }));

@@ -1,11 +1,12 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { type ComponentRef, type ReactElement, use, useEffect, useRef } from 'react';
 import { type TextInputProps, View } from 'react-native';
 
 import { spacing, useColors } from '@/theme';
 
 import { useFieldStyles } from '../field.styles';
 import { Text } from '../Text';
+import { SheetSettledContext } from './SheetSettledContext';
 
 // The sheet's portal delivers props one render late, which would move a controlled input's cursor.
 interface SheetTextFieldProps extends Omit<TextInputProps, 'value'> {
@@ -15,7 +16,7 @@ interface SheetTextFieldProps extends Omit<TextInputProps, 'value'> {
   error?: string;
 }
 
-/** A labelled input that keeps its sheet above the keyboard. */
+/** A labelled input that takes the focus once its sheet is open, and stays above the keyboard. */
 export function SheetTextField({
   label,
   hint,
@@ -26,6 +27,13 @@ export function SheetTextField({
   const styles = useFieldStyles();
   const isInvalid = error !== undefined;
   const message = error ?? hint;
+  const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
+  const hasSheetSettled = use(SheetSettledContext);
+
+  useEffect(() => {
+    if (hasSheetSettled) inputRef.current?.focus();
+  }, [hasSheetSettled]);
+
   return (
     <View style={{ gap: spacing.xs }}>
       <Text variant="captionStrong" color="textSecondary">
@@ -34,6 +42,7 @@ export function SheetTextField({
       <View style={[styles.frame, isInvalid && styles.invalidFrame]}>
         <BottomSheetTextInput
           {...inputProps}
+          ref={inputRef}
           aria-label={label}
           placeholderTextColor={colors.textTertiary}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}

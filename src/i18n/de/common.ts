@@ -1,6 +1,8 @@
 export const common = {
   common: {
     back: 'Zurück',
+    apply: 'Übernehmen',
+    openSystemSettings: 'Geräteeinstellungen öffnen',
     cancel: 'Abbrechen',
     close: 'Schließen',
     continue: 'Weiter',
@@ -37,7 +39,6 @@ export const common = {
     ],
   },
   tabs: { Today: 'Heute', Discover: 'Entdecken', Quran: 'Koran', Duas: 'Duas', Tools: 'Alltag' },
-  tools: { subtitle: 'Gebet, Richtung und Gedenken' },
   notFound: {
     title: 'Seite nicht gefunden',
     message: 'Dieser Link führt zu keiner Seite in Versweise. Vielleicht ist er unvollständig.',

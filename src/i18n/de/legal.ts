@@ -95,4 +95,37 @@ export const legal = {
       },
     ],
   },
+  terms: {
+    title: 'Nutzungsbedingungen',
+    sections: [
+      {
+        title: 'Was Versweise bietet',
+        text: 'Versweise ist eine Lernhilfe für den privaten Gebrauch. Der Koran, seine Übersetzungen und Erklärungen, die Suche und die Werkzeuge für den Alltag sind kostenlos. Premium schaltet weitere Themen und Duas frei.',
+      },
+      {
+        title: 'Abo und Zahlung',
+        text: 'Premium ist ein Abo für einen Monat oder ein Jahr. Preis und Laufzeit siehst du vor dem Kauf. Bezahlt wird über dein Konto im App Store oder bei Google Play; dafür gelten auch deren Bedingungen.',
+      },
+      {
+        title: 'Verlängerung und Kündigung',
+        text: 'Das Abo verlängert sich automatisch, wenn du es nicht spätestens 24 Stunden vor Ende der Laufzeit in deinem Store kündigst. Bis zum Ende der Laufzeit bleibt Premium aktiv. Das Löschen der App beendet das Abo nicht. Deine Sammlung bleibt auch ohne Abo erhalten.',
+      },
+      {
+        title: 'Widerruf und Erstattung',
+        text: 'Widerruf und Erstattung wickelt der Store ab, in dem du gekauft hast. Deine gesetzlichen Rechte bleiben unberührt.',
+      },
+      {
+        title: 'Inhalte und Berechnungen',
+        text: 'Die Inhalte sind keine religiösen Urteile und können Fehler enthalten. Gebetszeiten und Qibla sind berechnet und können von den Angaben deiner Moschee abweichen.',
+      },
+    ],
+  },
+  imprint: {
+    title: 'Impressum',
+    publisher: 'Anbieter',
+    contact: 'Kontakt',
+    missing: 'Dies ist eine Entwicklungsversion. Die Angaben zum Anbieter sind nicht eingetragen.',
+    contentTitle: 'Zu den Inhalten',
+    content: 'Herkunft und Rechte aller Texte findest du unter „Hinweis und Quellen“.',
+  },
 } as const;

@@ -12,5 +12,13 @@ export const onboarding = {
       message:
         'Versweise gibt keine religiösen Urteile. Die Erklärungen hat eine KI nach klassischen Kommentaren geschrieben. Frag bei konkreten Anliegen Gelehrte, denen du vertraust.',
     },
+    location: {
+      label: 'Wenn du magst',
+      title: 'Gebetszeiten für deinen\u00A0Ort',
+      message:
+        'Mit deinem Standort berechnet Versweise Gebetszeiten und Qibla. Er bleibt auf deinem Gerät.',
+      skip: 'Ohne Standort weiter',
+      failed: 'Dein Standort ist nicht verfügbar. Du kannst später eine Stadt wählen.',
+    },
   },
 } as const;

@@ -1,0 +1,5 @@
+import { useIsLocked } from './useIsLocked';
+
+export function useIsPremiumActive(): boolean {
+  return !useIsLocked({ premium: true });
+}
