@@ -1,5 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,12 +13,14 @@ import { Text } from '@/components/Text';
 import { getElementAt } from '@/domain/getElementAt';
 import { useAppStore } from '@/store/StoresContext';
 
+import { LocationActions } from './LocationActions';
 import { OnboardingArtwork } from './OnboardingArtwork';
 import { useStyles } from './OnboardingScreen.styles';
 
 const PANELS = [
   { name: 'purpose', icon: BookOpen },
   { name: 'disclaimer', icon: GraduationCap },
+  { name: 'location', icon: MapPin },
 ] as const;
 
 export function OnboardingScreen(): ReactElement {
@@ -26,11 +29,6 @@ export function OnboardingScreen(): ReactElement {
   const updateSettings = useAppStore('settings', state => state.updateSettings);
   const [panelIndex, setPanelIndex] = useState(0);
   const panel = getElementAt(PANELS, panelIndex);
-
-  function showNextPanel(): void {
-    if (panelIndex < PANELS.length - 1) setPanelIndex(panelIndex + 1);
-    else updateSettings({ hasCompletedOnboarding: true });
-  }
 
   return (
     <Screen hasNightHeader>
@@ -58,7 +56,11 @@ export function OnboardingScreen(): ReactElement {
             <View key={name} style={[styles.step, name === panel.name && styles.activeStep]} />
           ))}
         </View>
-        <Button label={t('common.continue')} onPress={showNextPanel} />
+        {panel.name === 'location' ? (
+          <LocationActions onComplete={() => updateSettings({ hasCompletedOnboarding: true })} />
+        ) : (
+          <Button label={t('common.continue')} onPress={() => setPanelIndex(panelIndex + 1)} />
+        )}
       </Footer>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { WordSheet } from '@/components/quran/WordSheet';
 import { Text } from '@/components/Text';
 import type { Verse } from '@/domain/quran/types';
 import { formatVerseKey } from '@/domain/quran/verseReference';
+import { formatStandaloneVerse } from '@/domain/quran/verseText';
 import { useGermanText } from '@/hooks/useGermanText';
 import { useAppStore } from '@/store/StoresContext';
 
@@ -40,7 +41,7 @@ export function DailyVerseCard({ label, verse }: DailyVerseCardProps): ReactElem
         onWordPress={position => setWordPosition(position)}
       />
       <Text variant="translationStrong" align="center">
-        {germanText}
+        {formatStandaloneVerse(germanText)}
       </Text>
       <View style={styles.centered}>
         <VerseChip surah={verse.surah} ayah={verse.ayah} />

@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useAnalytics } from '@/hooks/useAnalytics';
 import { useAppStore } from '@/store/StoresContext';
 
 import { ClosingDuaSheet } from './ClosingDuaSheet';
@@ -23,9 +24,11 @@ export function DayCompletion({ date, duaId }: DayCompletionProps): ReactElement
   const styles = useStyles();
   const isCompleted = useAppStore('dayCompletions', state => state.isDayCompleted(date));
   const completeDay = useAppStore('dayCompletions', state => state.completeDay);
+  const trackEvent = useAnalytics();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function confirmDua(): void {
+    if (!isCompleted) trackEvent('day_completed');
     completeDay(date, duaId);
     setIsSheetOpen(false);
   }

@@ -1,17 +1,21 @@
 import { parseISO } from 'date-fns/parseISO';
 import Library from 'lucide-react-native/icons/library';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { NightHeader } from '@/components/art/NightHeader';
+import { BadgeButton } from '@/components/BadgeButton';
 import { HeaderBar } from '@/components/HeaderBar';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { formatWeekdayAndDate } from '@/domain/calendar/dates';
 import { useHijriDateLabel } from '@/hooks/useHijriDateLabel';
+import { usePrayerConfig } from '@/hooks/usePrayerConfig';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
+import { NextPrayer } from './NextPrayer';
 import { useStyles } from './TodayScreen.styles';
 
 export function TodayHeader({ date }: { date: string }): ReactElement {
@@ -19,6 +23,7 @@ export function TodayHeader({ date }: { date: string }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const hijriDateLabel = useHijriDateLabel(date);
+  const config = usePrayerConfig();
   return (
     <NightHeader style={styles.header}>
       <HeaderBar>
@@ -37,6 +42,18 @@ export function TodayHeader({ date }: { date: string }): ReactElement {
           onPress={() => navigation.navigate('Collection')}
         />
       </HeaderBar>
+      <View style={styles.nextPrayer}>
+        {config ? (
+          <NextPrayer config={config} />
+        ) : (
+          <BadgeButton
+            tone="accent"
+            icon={MapPin}
+            label={t('prayer.setUp')}
+            onPress={() => navigation.navigate('PrayerTimes')}
+          />
+        )}
+      </View>
     </NightHeader>
   );
 }

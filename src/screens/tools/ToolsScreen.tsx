@@ -12,6 +12,9 @@ import { TabHeader } from '@/components/TabHeader';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppStore } from '@/store/StoresContext';
 
+import { PrayerTimesCard } from './PrayerTimesCard';
+import { ToolTiles } from './ToolTiles';
+
 export function ToolsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -20,6 +23,8 @@ export function ToolsScreen(): ReactElement {
     <Screen>
       <TabHeader title={t('tabs.Tools')} subtitle={t('tools.subtitle')} />
       <ScrollContent>
+        <PrayerTimesCard />
+        <ToolTiles />
         <ListGroup>
           <LinkRow
             icon={Library}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LocationRequiredView } from '@/components/prayer/LocationRequiredView';
+import { usePrayerConfig } from '@/hooks/usePrayerConfig';
+
+import { CalculationSettings } from './CalculationSettings';
+
+export function PrayerCalculationScreen(): ReactElement {
+  const { t } = useTranslation();
+  const config = usePrayerConfig();
+  return config ? (
+    <CalculationSettings config={config} />
+  ) : (
+    <LocationRequiredView title={t('calculation.title')} />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { type PrayerConfig, PRAYERS } from '@/domain/prayer/types';
+import { formatZonedTime } from '@/domain/prayer/zonedTime';
+import { useAdjacentPrayers } from '@/hooks/useAdjacentPrayers';
+import { useLocationName } from '@/hooks/usePrayerConfig';
+
+import { useStyles } from './ToolsScreen.styles';
+
+/** The next prayer, above the five prayers of its day. */
+export function PrayerSummary({ config }: { config: PrayerConfig }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const locationName = useLocationName();
+  const { next } = useAdjacentPrayers(config);
+  return (
+    <>
+      <View style={styles.titles}>
+        <Text variant="label" color="accent">
+          {t('prayer.timesIn', { locationName })}
+        </Text>
+        <Text variant="headline" color="onNight">
+          {`${t(`prayer.names.${next.prayer}`)} ${formatZonedTime(next.time, config.timeZone)}`}
+        </Text>
+      </View>
+      <View style={styles.strip}>
+        {PRAYERS.map(prayer => {
+          const isNext = prayer === next.prayer;
+          const color = isNext ? 'onAccent' : 'onNight';
+          return (
+            <View key={prayer} style={[styles.prayer, isNext && styles.nextPrayer]}>
+              <Text variant="caption" color={color}>
+                {t(`prayer.names.${prayer}`)}
+              </Text>
+              <Text variant="bodyStrong" color={color}>
+                {formatZonedTime(next.day.times[prayer], config.timeZone)}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+    </>
+  );
+}
