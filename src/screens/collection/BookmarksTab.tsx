@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import type { BookmarkKind } from '@/domain/collection/schemas';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppStore } from '@/store/StoresContext';
 
 import { BookmarkList } from './BookmarkList';
 
-const SOURCE_TABS = { verse: 'Quran', dua: 'Duas' } as const;
+const SOURCE_TABS = { verse: 'Quran', dua: 'Duas', topic: 'Discover' } as const;
 
 /** The bookmarks of one kind, the newest first. */
-export function BookmarksTab({ kind }: { kind: keyof typeof SOURCE_TABS }): ReactElement {
+export function BookmarksTab({ kind }: { kind: BookmarkKind }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const bookmarks = useAppStore('collection', state => state.bookmarks);

@@ -9,13 +9,14 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/sheet/Sheet';
+import { BOOKMARK_KINDS } from '@/domain/collection/schemas';
 import { useAppStore } from '@/store/StoresContext';
 import { contentColumn, spacing } from '@/theme';
 
 import { BookmarksTab } from './BookmarksTab';
 import { ListsTab } from './ListsTab';
 
-const TABS = ['verse', 'dua', 'lists'] as const;
+const TABS = [...BOOKMARK_KINDS, 'lists'] as const;
 
 export function CollectionScreen(): ReactElement {
   const { t } = useTranslation();

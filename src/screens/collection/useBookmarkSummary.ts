@@ -1,8 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
 import { findDua } from '@/content/duas';
 import { formatVerseLabel, getVerse, isExistingVerse } from '@/content/quran';
 import type { Bookmark } from '@/domain/collection/schemas';
 import { parseVerseKey } from '@/domain/quran/verseReference';
 import { getGermanText } from '@/domain/quran/verseText';
+import { useTopics } from '@/hooks/useTopics';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppStore } from '@/store/StoresContext';
 
@@ -14,6 +17,8 @@ interface BookmarkSummary {
 
 /** Describes a bookmark's target. Returns null when the target no longer exists. */
 export function useBookmarkSummary({ kind, targetId }: Bookmark): BookmarkSummary | null {
+  const { t } = useTranslation();
+  const topics = useTopics();
   const navigation = useAppNavigation();
   const translation = useAppStore('settings', state => state.translation);
 
@@ -37,5 +42,16 @@ export function useBookmarkSummary({ kind, targetId }: Bookmark): BookmarkSummar
     };
   }
 
-  return kind === 'verse' ? summarizeVerse() : summarizeDua();
+  function summarizeTopic(): BookmarkSummary | null {
+    const topic = topics.find(({ id }) => id === targetId);
+    if (!topic) return null;
+    return {
+      title: topic.title,
+      preview: t(`discover.categoryLabels.${topic.category}`),
+      openTarget: () => navigation.navigate('TopicPlayer', { topicId: topic.id }),
+    };
+  }
+
+  if (kind === 'verse') return summarizeVerse();
+  return kind === 'dua' ? summarizeDua() : summarizeTopic();
 }

@@ -15,6 +15,7 @@ import { findDua } from '@/content/duas';
 import { SEQUENTIAL_CATEGORIES } from '@/domain/duas/types';
 import type { StackScreenProps } from '@/navigation/routes';
 
+import { PremiumGate } from '../paywall/PremiumGate';
 import { styles } from './DuaDetailScreen.styles';
 import { DuaSequencePager } from './DuaSequencePager';
 import { DuaSource } from './DuaSource';
@@ -29,31 +30,33 @@ export function DuaDetailScreen({ route }: StackScreenProps<'DuaDetail'>): React
   const isRepeated = dua.repeatCount > 1;
   const isInSequence = SEQUENTIAL_CATEGORIES.includes(dua.category);
   return (
-    <Screen key={dua.id}>
-      <ScreenHeader
-        title={dua.title}
-        subtitle={dua.occasion}
-        action={<BookmarkButton kind="dua" targetId={dua.id} />}
-      />
-      <ScrollContent>
-        <Card variant="verse" style={styles.phrases}>
-          {dua.phrases.map((phrase, index) => (
-            <Fragment key={index}>
-              {index > 0 && <Divider color="verseOutline" />}
-              <View style={styles.phrase}>
-                <DuaPhrase phrase={phrase} />
-              </View>
-            </Fragment>
-          ))}
-        </Card>
-        <DuaSource dua={dua} />
-      </ScrollContent>
-      {(isRepeated || isInSequence) && (
-        <Footer background="surface">
-          {isRepeated && <RepeatCounter repeatCount={dua.repeatCount} />}
-          {isInSequence && <DuaSequencePager dua={dua} />}
-        </Footer>
-      )}
-    </Screen>
+    <PremiumGate item={dua}>
+      <Screen key={dua.id}>
+        <ScreenHeader
+          title={dua.title}
+          subtitle={dua.occasion}
+          action={<BookmarkButton kind="dua" targetId={dua.id} />}
+        />
+        <ScrollContent>
+          <Card variant="verse" style={styles.phrases}>
+            {dua.phrases.map((phrase, index) => (
+              <Fragment key={index}>
+                {index > 0 && <Divider color="verseOutline" />}
+                <View style={styles.phrase}>
+                  <DuaPhrase phrase={phrase} />
+                </View>
+              </Fragment>
+            ))}
+          </Card>
+          <DuaSource dua={dua} />
+        </ScrollContent>
+        {(isRepeated || isInSequence) && (
+          <Footer background="surface">
+            {isRepeated && <RepeatCounter repeatCount={dua.repeatCount} />}
+            {isInSequence && <DuaSequencePager dua={dua} />}
+          </Footer>
+        )}
+      </Screen>
+    </PremiumGate>
   );
 }

@@ -1,12 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ArabicText } from '@/components/ArabicText';
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { Dua } from '@/domain/duas/types';
+import { useIsLocked } from '@/hooks/useIsLocked';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { spacing } from '@/theme';
 
@@ -20,6 +24,8 @@ function getOpeningWords(arabic: string): string {
 
 export function DuaCard({ dua }: { dua: Dua }): ReactElement {
   const navigation = useAppNavigation();
+  const { t } = useTranslation();
+  const isLocked = useIsLocked(dua);
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('DuaDetail', { duaId: dua.id })}>
       <View style={styles.header}>
@@ -29,7 +35,11 @@ export function DuaCard({ dua }: { dua: Dua }): ReactElement {
             {dua.occasion}
           </Text>
         </View>
-        <Icon icon={ChevronRight} size={20} color="textTertiary" />
+        {isLocked ? (
+          <Badge tone="gold" icon={Lock} label={t('premium.section')} />
+        ) : (
+          <Icon icon={ChevronRight} size={20} color="textTertiary" />
+        )}
       </View>
       <ArabicText size={23} color="brandText">
         {getOpeningWords(dua.arabic)}

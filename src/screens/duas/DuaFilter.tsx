@@ -29,7 +29,7 @@ export function DuaFilter(): ReactElement {
         />
       </View>
       <CardList
-        key={query}
+        scrollKey={query}
         data={filterDuas(query)}
         keyExtractor={dua => dua.id}
         renderItem={({ item }) => <DuaCard dua={item} />}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/Text';
+
+import { styles } from './TopicPlayerScreen.styles';
+
+const MAX_HEIGHT_RATIO = 0.32;
+
+interface QuizFeedbackProps {
+  isCorrect: boolean;
+  explanation: string | undefined;
+}
+
+export function QuizFeedback({ isCorrect, explanation }: QuizFeedbackProps): ReactElement {
+  const { t } = useTranslation();
+  const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_RATIO;
+  return (
+    <ScrollView
+      aria-live="polite"
+      tabIndex={0}
+      style={{ maxHeight }}
+      contentContainerStyle={styles.feedback}
+    >
+      <Text variant="title3" color={isCorrect ? 'brandText' : 'accentText'}>
+        {t(isCorrect ? 'topic.correct' : 'topic.incorrect')}
+      </Text>
+      {explanation !== undefined && <Text color="textSecondary">{explanation}</Text>}
+    </ScrollView>
+  );
+}

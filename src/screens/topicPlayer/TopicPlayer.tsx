@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { ScrollContent } from '@/components/ScrollContent';
+import { Text } from '@/components/Text';
+import { getElementAt } from '@/domain/getElementAt';
+import type { Topic } from '@/domain/topics/topic';
+import { answerQuiz, moveToCard, rewindTopic } from '@/domain/topics/topicProgress';
+import { useAnalytics } from '@/hooks/useAnalytics';
+import { useTopicProgress } from '@/hooks/useTopicProgress';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { useAppStore } from '@/store/StoresContext';
+
+import { CardContent } from './cards/CardContent';
+import { QuizOptions } from './cards/QuizOptions';
+import { LastCardActions } from './LastCardActions';
+import { PlayerFooter } from './PlayerFooter';
+import { PlayerHeader } from './PlayerHeader';
+import { SwipeArea } from './SwipeArea';
+import { styles } from './TopicPlayerScreen.styles';
+
+export function TopicPlayer({ topic }: { topic: Topic }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const trackEvent = useAnalytics();
+  const saveProgress = useAppStore('topicProgress', state => state.saveProgress);
+  const progress = useTopicProgress(topic);
+  const cardIndex = progress.lastCard;
+  const card = getElementAt(topic.cards, cardIndex);
+  const answerIndex = progress.quizAnswers[cardIndex];
+
+  function moveByStep(step: 1 | -1): void {
+    const nextProgress = moveToCard(progress, cardIndex + step);
+    if (nextProgress.completed && !progress.completed) trackEvent('topic_completed');
+    saveProgress(nextProgress);
+  }
+
+  function finishTopic(): void {
+    navigation.goBack();
+    saveProgress(rewindTopic(progress));
+  }
+
+  return (
+    <Screen>
+      <PlayerHeader progress={progress} />
+      <SwipeArea onSwipe={moveByStep}>
+        <Animated.View key={cardIndex} entering={FadeIn.duration(220)} style={styles.grow}>
+          <ScrollContent>
+            <CardContent card={card} />
+            {card.type === 'quiz' && (
+              <QuizOptions
+                card={card}
+                answerIndex={answerIndex}
+                onAnswer={index => saveProgress(answerQuiz(progress, topic, index))}
+              />
+            )}
+            <Text variant="caption" color="textTertiary">
+              {t('topic.sources', { sourceNames: topic.sourceNames.join(', ') })}
+            </Text>
+          </ScrollContent>
+        </Animated.View>
+      </SwipeArea>
+      <PlayerFooter card={card} answerIndex={answerIndex}>
+        {cardIndex === topic.cards.length - 1 ? (
+          <LastCardActions topicId={topic.id} onFinish={finishTopic} />
+        ) : (
+          <Button label={t('common.continue')} onPress={() => moveByStep(1)} />
+        )}
+      </PlayerFooter>
+    </Screen>
+  );
+}
