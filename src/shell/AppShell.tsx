@@ -7,8 +7,12 @@ import { AppNavigation } from '@/navigation/AppNavigation';
 import { ErrorFallback } from './ErrorFallback';
 import { MessageOverlay } from './MessageOverlay';
 import { ThemeProvider } from './ThemeProvider';
+import { useLaunchTasks } from './useLaunchTasks';
+import { useReminderScheduling } from './useReminderScheduling';
 
 export function AppShell(): ReactElement {
+  useLaunchTasks();
+  useReminderScheduling();
   return (
     <GestureHandlerRootView>
       <ThemeProvider>

@@ -11,6 +11,7 @@ import { ContinueReadingCard } from './ContinueReadingCard';
 import { listJuzEntries, listSurahEntries } from './indexEntries';
 import { IndexRow } from './IndexRow';
 import { useStyles } from './QuranScreen.styles';
+import { SearchButton } from './SearchButton';
 
 const INDEX_TYPES = ['surahs', 'juz'] as const;
 
@@ -32,6 +33,7 @@ export function QuranScreen(): ReactElement {
         ItemSeparatorComponent={null}
         ListHeaderComponent={
           <View style={styles.listHeader}>
+            <SearchButton />
             <ContinueReadingCard />
             <SegmentedControl
               label={t('quran.indexLabel')}

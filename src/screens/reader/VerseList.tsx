@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { listVerses } from '@/content/quran';
@@ -32,6 +32,8 @@ export function VerseList({
   const listRef = useRef<FlashListRef<Verse>>(null);
   const setPosition = useAppStore('reading', state => state.setPosition);
   const uncoveredHeight = useSafeAreaFrame().height * UNCOVERED_HEIGHT_RATIO;
+  // How far the list has to scroll to show the tapped word above the word sheet.
+  const coveredDistance = Math.max(0, (selectedWord?.tapPageY ?? 0) - uncoveredHeight);
   const startsAtBanner = targetAyah === 1;
 
   useEffect(() => {
@@ -44,16 +46,14 @@ export function VerseList({
     if (token) setPosition(token.item);
   }
 
-  const selectWord = useCallback(
-    (word: SelectedWord, pageY: number) => {
-      onOpenSheet({ type: 'word', ...word });
-      const list = listRef.current;
-      if (!list || pageY <= uncoveredHeight) return;
-      const offset = list.getAbsoluteLastScrollOffset() + pageY - uncoveredHeight;
-      list.scrollToOffset({ offset, animated: true });
-    },
-    [onOpenSheet, uncoveredHeight],
-  );
+  useEffect(() => {
+    const list = listRef.current;
+    if (!list || coveredDistance === 0) return;
+    list.scrollToOffset({
+      offset: list.getAbsoluteLastScrollOffset() + coveredDistance,
+      animated: true,
+    });
+  }, [coveredDistance]);
 
   return (
     <FlashList
@@ -61,6 +61,7 @@ export function VerseList({
       data={listVerses(surah.number)}
       keyExtractor={verse => String(verse.ayah)}
       initialScrollIndex={startsAtBanner ? undefined : targetAyah - 1}
+      contentContainerStyle={{ paddingBottom: coveredDistance }}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={savePosition}
       renderItem={({ item: verse }) => (
@@ -69,7 +70,6 @@ export function VerseList({
           isTarget={!startsAtBanner && verse.ayah === targetAyah}
           selectedPosition={selectedWord?.verse === verse ? selectedWord.position : null}
           onOpenSheet={onOpenSheet}
-          onSelectWord={selectWord}
         />
       )}
       ListHeaderComponent={

@@ -12,7 +12,7 @@ import { getGermanText } from '@/domain/quran/verseText';
 import { useAppStore } from '@/store/StoresContext';
 
 import { useStyles } from './ReaderScreen.styles';
-import type { ReaderSheet, SelectedWord } from './sheets/readerSheet';
+import type { ReaderSheet } from './sheets/readerSheet';
 import { VerseToolbar } from './VerseToolbar';
 import { WordByWordVerse } from './WordByWordVerse';
 
@@ -22,7 +22,6 @@ interface VerseRowProps {
   isTarget: boolean;
   selectedPosition: number | null;
   onOpenSheet: (sheet: ReaderSheet) => void;
-  onSelectWord: (word: SelectedWord, pageY: number) => void;
 }
 
 export const VerseRow = memo(function VerseRow({
@@ -30,7 +29,6 @@ export const VerseRow = memo(function VerseRow({
   isTarget,
   selectedPosition,
   onOpenSheet,
-  onSelectWord,
 }: VerseRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -57,7 +55,7 @@ export const VerseRow = memo(function VerseRow({
             size={settings.fontSize}
             selectedPosition={selectedPosition}
             onWordPress={(position, event) =>
-              onSelectWord({ verse, position }, event.nativeEvent.pageY)
+              onOpenSheet({ type: 'word', verse, position, tapPageY: event.nativeEvent.pageY })
             }
             onLongPress={openActions}
           />

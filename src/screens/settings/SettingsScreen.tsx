@@ -7,6 +7,8 @@ import { ScrollContent } from '@/components/ScrollContent';
 
 import { AboutSection } from './AboutSection';
 import { DataSection } from './DataSection';
+import { PrayerSection } from './PrayerSection';
+import { PremiumSection } from './PremiumSection';
 import { ReadingSection } from './ReadingSection';
 
 export function SettingsScreen(): ReactElement {
@@ -16,7 +18,9 @@ export function SettingsScreen(): ReactElement {
       <ScreenHeader title={t('settings.title')} />
       <ScrollContent>
         <ReadingSection />
+        <PrayerSection />
         <DataSection />
+        <PremiumSection />
         <AboutSection />
       </ScrollContent>
     </Screen>

@@ -1,9 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Sheet } from '@/components/sheet/Sheet';
-import { SheetTextField } from '@/components/sheet/SheetTextField';
+import { InputSheet } from '@/components/sheet/InputSheet';
 import { isExistingVerse } from '@/content/quran';
 import type { Surah } from '@/domain/quran/types';
 import { parseInteger } from '@/domain/text/parseInteger';
@@ -16,32 +14,24 @@ interface JumpSheetProps {
 
 export function JumpSheet({ surah, onJump, onClose }: JumpSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [input, setInput] = useState('');
-  const [isRejected, setIsRejected] = useState(false);
   const { nameTransliterated: surahName, verseCount } = surah;
 
-  function submitInput(): void {
-    const ayah = parseInteger(input);
-    if (ayah === null || !isExistingVerse({ surah: surah.number, ayah })) {
-      setIsRejected(true);
-      return;
-    }
-    onJump(ayah);
-    onClose();
+  function parseAyah(text: string): number | null {
+    const ayah = parseInteger(text);
+    return ayah !== null && isExistingVerse({ surah: surah.number, ayah }) ? ayah : null;
   }
 
   return (
-    <Sheet title={t('reader.jump.title')} onClose={onClose}>
-      <SheetTextField
-        label={t('reader.jump.label')}
-        hint={t('quran.verseRange', { surahName, verseCount })}
-        error={isRejected ? t('reader.jump.invalid', { verseCount }) : undefined}
-        inputMode="numeric"
-        autoFocus
-        onChangeText={setInput}
-        onSubmitEditing={submitInput}
-      />
-      <Button label={t('reader.jump.submit')} onPress={submitInput} />
-    </Sheet>
+    <InputSheet
+      title={t('reader.jump.title')}
+      label={t('reader.jump.label')}
+      hint={t('quran.verseRange', { surahName, verseCount })}
+      errorMessage={t('reader.jump.invalid', { verseCount })}
+      submitLabel={t('reader.jump.submit')}
+      keyboardType="number-pad"
+      parseValue={parseAyah}
+      onSubmit={onJump}
+      onClose={onClose}
+    />
   );
 }

@@ -3,6 +3,8 @@ import type { Verse } from '@/domain/quran/types';
 export interface SelectedWord {
   verse: Verse;
   position: number;
+  /** Where the tap that opened the sheet landed on the screen. */
+  tapPageY?: number;
 }
 
 /** The sheet that is open in the Reader. */

@@ -1,0 +1,38 @@
+import { useEffect, useState } from 'react';
+
+import { isExistingVerse } from '@/content/quran';
+import type { VerseReference } from '@/domain/quran/types';
+import { useServices } from '@/services/ServicesContext';
+
+const DEBOUNCE_DELAY_MS = 500;
+
+interface MeaningSearch {
+  isPending: boolean;
+  /** Empty while pending. Null without a query and after an error. */
+  verses: VerseReference[] | null;
+}
+
+/** Asks the server once the user has stopped typing. A null query sends nothing. */
+export function useMeaningSearch(query: string | null): MeaningSearch {
+  const { api } = useServices();
+  const [response, setResponse] = useState<{ query: string; verses: VerseReference[] | null }>();
+
+  useEffect(() => {
+    if (query === null) return;
+    const controller = new AbortController();
+    const timer = setTimeout(async () => {
+      // After a failure, the screen shows the local results alone.
+      const references = await api.searchByMeaning(query, controller.signal).catch(() => null);
+      if (controller.signal.aborted) return;
+      setResponse({ query, verses: references?.filter(isExistingVerse) ?? null });
+    }, DEBOUNCE_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [api, query]);
+
+  if (query === null) return { isPending: false, verses: null };
+  if (response?.query !== query) return { isPending: true, verses: [] };
+  return { isPending: false, verses: response.verses };
+}
