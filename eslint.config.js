@@ -27,7 +27,7 @@ module.exports = defineConfig([
   globalIgnores([
     'android',
     'ios',
-    'build',
+    'build', 'dev/dist',
     'server',
     '**/.expo',
     'src/content/generated',

@@ -1,8 +1,12 @@
 import { registerRootComponent } from 'expo';
 
 import { createApp } from '@/createApp';
-import { nativeServices } from '@/services/nativeServices';
 
+import { devServices, IS_BROWSER } from './devServices';
+import { PhoneFrame } from './panel/PhoneFrame';
 import { PreviewFrame } from './preview/PreviewFrame';
+import { setUpBrowser } from './preview/setUpBrowser';
 
-registerRootComponent(createApp(nativeServices, PreviewFrame));
+if (IS_BROWSER) setUpBrowser();
+
+registerRootComponent(createApp(devServices, IS_BROWSER ? PreviewFrame : PhoneFrame));

@@ -1,0 +1,20 @@
+import { TextInput } from 'react-native';
+
+import { setApiUrl } from '../devServices';
+import { runDevCommand } from '../panel/devControls';
+
+declare global {
+  /** Set by Playwright before the app starts. */
+  var previewOptions: { apiUrl: string; devCommands: Record<string, string> } | undefined;
+}
+
+export function setUpBrowser(): void {
+  // The bottom sheet's input calls this method, which react-native-web lacks.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+
+  Object.assign(globalThis, { runDevCommand });
+  if (!globalThis.previewOptions) return;
+  const { apiUrl, devCommands } = globalThis.previewOptions;
+  setApiUrl(apiUrl);
+  Object.entries(devCommands).forEach(([group, command]) => runDevCommand(group, command));
+}

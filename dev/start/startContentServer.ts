@@ -1,0 +1,41 @@
+import { type ChildProcess, spawn, type SpawnOptions, spawnSync } from 'node:child_process';
+import path from 'node:path';
+
+const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
+const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+const SERVER_MODULE = ['-m', 'versweise_server'];
+const INSTALL_COMMAND =
+  'python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements.lock';
+
+function runServerCommand(command: string, stdio: SpawnOptions['stdio'] = 'inherit'): boolean {
+  const { status } = spawnSync(PYTHON_PATH, [...SERVER_MODULE, command], {
+    cwd: SERVER_DIRECTORY,
+    stdio,
+  });
+  return status === 0;
+}
+
+/** Prepares the dev database and starts the API. When it cannot, it says why and returns null. */
+export function startContentServer(port: number): ChildProcess | null {
+  if (!runServerCommand('--help', 'ignore')) {
+    console.error(
+      `The server's Python packages are missing. Install them with:\n  ${INSTALL_COMMAND}`,
+    );
+    return null;
+  }
+  // Each command prints its own error. After a failed import, the server has the previous content.
+  if (!runServerCommand('prepare-database')) return null;
+  runServerCommand('import-corpus');
+  runServerCommand('import-topics');
+
+  // A phone connects over the local network, and the browser preview from another port.
+  return spawn(
+    PYTHON_PATH,
+    [...SERVER_MODULE, 'serve', '--host', '0.0.0.0', '--port', String(port)],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, CORS_ORIGINS: '["*"]' },
+      stdio: ['ignore', 'inherit', 'inherit'],
+    },
+  );
+}
