@@ -7,7 +7,7 @@
   names: [Istirdscha, الاسترجاع]
 - surah: 2
   ayahFrom: 255
-  names: [Thronvers, Ayat al-Kursi, Ayatul Kursi, Ayat Kursi, Ayetel Kürsi, Throne Verse, Verse of the Throne, آية الكرسي]
+  names: [Thronvers, Vers des Thrones, Ayat al-Kursi, Ayatul Kursi, Ayat Kursi, Kursi-Vers, Ayetel Kürsi, Throne Verse, Verse of the Throne, آية الكرسي]
 - surah: 2
   ayahFrom: 282
   names: [Schuldenvers, Ayat ad-Dain, Müdayene Ayeti, Verse of Debt, Längster Vers, آية الدين]
@@ -26,7 +26,7 @@
   names: [Schwertvers, Ayat as-Saif, Sword Verse, آية السيف]
 - surah: 24
   ayahFrom: 35
-  names: [Lichtvers, Ayat an-Nur, Ayatun Nur, Nur Ayeti, Light Verse, Verse of Light, آية النور]
+  names: [Lichtvers, Vers des Lichts, Ayat an-Nur, Ayatun Nur, Nur Ayeti, Light Verse, Verse of Light, آية النور]
 - surah: 33
   ayahFrom: 33
   names: [Ayat at-Tathir, آية التطهير]

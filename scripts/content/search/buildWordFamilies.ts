@@ -1,54 +1,33 @@
-import { GERMAN_WORD, listFoldedWords } from '@/domain/search/keyword/germanWords';
 import type { WordFamily } from '@/domain/search/keyword/types';
 import { listIntegers } from '@/domain/search/listIntegers';
-import { foldText } from '@/domain/text/foldText';
 
-import { type Lexicon, listBaseForms } from './listBaseForms';
+import { listBaseForms, type WordClasses } from './listBaseForms';
 
 const MIN_MODIFIER_LENGTH = 3;
 const MIN_HEAD_LENGTH = 3;
-const SENTENCE_BOUNDARY = /[.:!?„‚]/;
-
-function isCapitalized(word: string): boolean {
-  return word !== word.toLowerCase();
-}
-
-/** A noun is a word that is capitalised inside a sentence. */
-function buildLexicon(texts: string[], irregularVerbs: string[][]): Lexicon {
-  const sentences = texts.flatMap(text => text.split(SENTENCE_BOUNDARY));
-  const words = [
-    ...new Set(sentences.flatMap(sentence => sentence.match(GERMAN_WORD)?.slice(1) ?? [])),
-  ];
-  return {
-    nouns: new Set(words.filter(isCapitalized).map(foldText)),
-    lowercaseWords: new Set(words.filter(word => !isCapitalized(word)).map(foldText)),
-    irregularVerbs,
-  };
-}
+const PRESENT_PARTICIPLE = /ende[nrs]?$/;
 
 /** "hollenfeur" yields "feur". "beweisen" does not yield "eisen", because "bew" is no noun. */
-function listCompoundHeads(word: string, { nouns }: Lexicon): string[] {
+function listCompoundHeads(word: string, { nouns }: WordClasses): string[] {
+  // The divine attributes: allwissend, allbarmherzig.
+  if (/^all.{5}/.test(word)) return [word.slice('all'.length)];
+  if (!nouns.has(word) || PRESENT_PARTICIPLE.test(word)) return [];
+
   return listIntegers(MIN_MODIFIER_LENGTH, word.length - MIN_HEAD_LENGTH)
     .filter(offset => {
       const modifier = word.slice(0, offset);
-      const nounForms = [modifier, modifier.replace(/e?[ns]$/, ''), `${modifier}e`];
-      return (
-        modifier === 'all' ||
-        (nouns.has(word) &&
-          nouns.has(word.slice(offset)) &&
-          nounForms.some(form => nouns.has(form)))
-      );
+      const modifierForms = [modifier, modifier.replace(/[ns]$/, ''), `${modifier}e`];
+      return modifierForms.some(form => nouns.has(form));
     })
-    .map(offset => word.slice(offset));
+    .map(offset => word.slice(offset))
+    .filter(head => nouns.has(head));
 }
 
-/** Groups the words of `texts` by base form. A word without relatives gets no family. */
-export function buildWordFamilies(texts: string[], irregularVerbs: string[][]): WordFamily[] {
-  const lexicon = buildLexicon(texts, irregularVerbs);
-  const words = new Set(texts.flatMap(listFoldedWords));
+/** Groups `words` by base form. A word without relatives gets no family. */
+export function buildWordFamilies(words: Set<string>, wordClasses: WordClasses): WordFamily[] {
   const familyByBaseForm = new Map<string, WordFamily>();
   function listFamilies(word: string): WordFamily[] {
-    return listBaseForms(word, lexicon).map(baseForm => {
+    return listBaseForms(word, wordClasses).map(baseForm => {
       const family = familyByBaseForm.get(baseForm) ?? { forms: [], compounds: [] };
       familyByBaseForm.set(baseForm, family);
       return family;
@@ -56,7 +35,7 @@ export function buildWordFamilies(texts: string[], irregularVerbs: string[][]): 
   }
 
   for (const word of words) {
-    const heads = listCompoundHeads(word, lexicon).filter(head => words.has(head));
+    const heads = listCompoundHeads(word, wordClasses).filter(head => words.has(head));
     for (const family of listFamilies(word)) family.forms.push(word);
     for (const family of heads.flatMap(listFamilies)) family.compounds.push(word);
   }

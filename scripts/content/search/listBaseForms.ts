@@ -1,22 +1,25 @@
 const MIN_STEM_LENGTH = 3;
-const NOUN_ENDINGS = ['ern', 'sen', 'ses', 'en', 'er', 'es', 'se', 'e', 'n', 'r', 's'];
-const ADJECTIVE_ENDINGS = ['en', 'er', 'es', 'em', 'e'];
-const VERB_ENDINGS = ['', ...'e en n t et st est te ten tet test ete eten etet etest'.split(' ')];
+/** In each list, the ending that leaves the shortest stem comes first. */
+const NOUN_ENDINGS = [/ern$/, /(?<=s)se[ns]?$/, /e[nrs]$/, /[es]$/, /(?<=e[lr]?|u)n$/, /(?<=e)r$/];
+const ADJECTIVE_ENDINGS = [/e[mnrs]?$/];
+const VERB_ENDINGS = [/ete(n|t|st)?$/, /te(n|t|st)?$/, /es?t$/, /st$/, /en$/, /[ent]$/, /$/];
 const VERB_PREFIX =
   /^(|be|emp|ent|er|ge|ver|zer|ab|an|auf|aus|bei|ein|fort|(her|hin)(ab|an|auf|aus|ein|vor)?|mit|nach|nieder|uber|um|unter|vor|weg|wider|zu|zuruck|zusammen)$/;
+/** Frequent words that would pass for the infinitive of "warten" and "seit". */
+const NON_INFINITIVES = ['waren', 'seien'];
 
 /** All words are folded. A word such as "glauben" is in both sets. */
-export interface Lexicon {
+export interface WordClasses {
   nouns: Set<string>;
   lowercaseWords: Set<string>;
   /** The stems of each verb, the infinitive's first. */
   irregularVerbs: string[][];
 }
 
-function listStems(word: string, endings: string[]): string[] {
+function listStems(word: string, endings: RegExp[]): string[] {
   return endings
-    .filter(ending => word.endsWith(ending))
-    .map(ending => word.slice(0, word.length - ending.length))
+    .filter(ending => ending.test(word))
+    .map(ending => word.replace(ending, ''))
     .filter(stem => stem.length >= MIN_STEM_LENGTH);
 }
 
@@ -40,27 +43,32 @@ function listInfinitiveStems(stem: string, irregularVerbs: string[][]): string[]
 
 function findInfinitive(
   word: string,
-  { lowercaseWords, irregularVerbs }: Lexicon,
+  { nouns, lowercaseWords, irregularVerbs }: WordClasses,
 ): string | undefined {
   const stems = listStems(word, VERB_ENDINGS).flatMap(stem => [removeParticiplePrefix(stem), stem]);
-  return [...stems.flatMap(stem => listInfinitiveStems(stem, irregularVerbs)), ...stems]
+  const candidates = [...stems.flatMap(stem => listInfinitiveStems(stem, irregularVerbs)), ...stems]
     .map(stem => (/(e[lr]|[aou])$/.test(stem) ? `${stem}n` : `${stem}en`))
-    .find(infinitive => lowercaseWords.has(infinitive));
+    .filter(candidate => !NON_INFINITIVES.includes(candidate));
+  // Some infinitives occur only as a noun: "zum Waschen".
+  return (
+    candidates.find(candidate => lowercaseWords.has(candidate)) ??
+    candidates.find(candidate => nouns.has(candidate))
+  );
 }
 
 /**
  * Returns one base form per part of speech that the word occurs as. A base form has to occur in
  * the texts too, which keeps "Nacht" apart from "nach".
  */
-export function listBaseForms(word: string, lexicon: Lexicon): string[] {
-  const { nouns, lowercaseWords } = lexicon;
+export function listBaseForms(word: string, wordClasses: WordClasses): string[] {
+  const { nouns, lowercaseWords } = wordClasses;
   const baseForms = new Set<string>();
   if (nouns.has(word)) {
     baseForms.add(listStems(word, NOUN_ENDINGS).find(stem => nouns.has(stem)) ?? word);
   }
   if (lowercaseWords.has(word) || !nouns.has(word)) {
     const [adjectiveStem] = listStems(word, ADJECTIVE_ENDINGS);
-    baseForms.add(findInfinitive(word, lexicon) ?? adjectiveStem ?? word);
+    baseForms.add(findInfinitive(word, wordClasses) ?? adjectiveStem ?? word);
   }
   return [...baseForms];
 }

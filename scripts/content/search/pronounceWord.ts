@@ -2,8 +2,8 @@ import { restoreInitialVowel } from '@/domain/quran/verseText';
 
 const ALEF_WASLA = 'ٱ';
 const TANWIN = /[\u064B-\u064D]/;
-/** Keeps the vowel of two-syllable particles and pronouns such as "huwa". */
-const FINAL_SHORT_VOWEL = /(?<=.{4})[aiu]$/;
+/** The last vowel of a short word ("huwa") or of the suffix -na ("yaktumna") is no case ending. */
+const FINAL_SHORT_VOWEL = /(?<=.{4})(?:[iu]|(?<![^aiuāīūnwy]n)a)$/;
 
 export interface Word {
   arabic: string;

@@ -7,7 +7,7 @@ import { type ArabicIndex, searchArabic } from './arabic/searchArabic';
 import { searchKeywords } from './keyword/searchKeywords';
 import type { KeywordIndex } from './keyword/types';
 import { cleanQuery, getQueryLengthError } from './query';
-import { findPassages } from './reference/findPassages';
+import { findPassages, type PassageMatch } from './reference/findPassages';
 import { describeRangeError, listPassageResults } from './reference/resolvePassages';
 import type { NameIndex } from './reference/types';
 import { searchRoots } from './root/searchRoots';
@@ -39,19 +39,20 @@ function createOutcome(results: SearchResult[]): SearchOutcome {
   return { status: 'complete', results: distinctResults.slice(0, MAX_RESULT_COUNT) };
 }
 
-function searchTexts(
-  query: string,
-  translation: Translation,
-  data: SearchData,
-): { matches: TextMatch[]; isGermanQuery: boolean } {
-  if (hasArabicLetters(query)) {
-    return { matches: searchArabic(query, data.loadArabicIndex()), isGermanQuery: false };
-  }
-  const { matches, isGermanQuery } = searchKeywords(query, translation, data.loadKeywordIndex());
-  if (isGermanQuery || matches.length === MAX_RESULT_COUNT) return { matches, isGermanQuery };
+function searchTexts(query: string, translation: Translation, data: SearchData): TextMatch[] {
+  if (hasArabicLetters(query)) return searchArabic(query, data.loadArabicIndex());
 
-  const transliterationMatches = searchTransliteration(query, data.loadTransliterationIndex());
-  return { matches: [...matches, ...transliterationMatches], isGermanQuery };
+  const matches = searchKeywords(query, translation, data.loadKeywordIndex());
+  const isGerman = matches.length === MAX_RESULT_COUNT || matches.some(match => match.isWholeWord);
+  if (isGerman) return matches;
+  return [...matches, ...searchTransliteration(query, data.loadTransliterationIndex())];
+}
+
+/** "noch" only sounds like Nuh, and "Thron" only starts like Thronvers. */
+function isAccidentalName(confidence: PassageMatch['confidence'], matches: TextMatch[]): boolean {
+  const wholeWordMatch = matches.find(match => match.isWholeWord);
+  if (!wholeWordMatch || confidence === 'high') return false;
+  return confidence === 'low' || wholeWordMatch.matchType !== 'transliteration';
 }
 
 export function runSearch(
@@ -76,11 +77,13 @@ export function runSearch(
     return describeRangeError(getElementAt(passages, 0), surahs);
   }
 
-  const { matches, isGermanQuery } = searchTexts(query, translation, data);
-  const textResults = matches.map(({ verseIndex, ...match }) => ({
-    ...match,
+  const matches = searchTexts(query, translation, data);
+  const textResults = matches.map(({ matchType, verseIndex, source, wordIndexes }) => ({
+    matchType,
     reference: getVerseReference(verseIndex, surahs),
+    source,
+    wordIndexes,
   }));
-  const isAccidentalName = confidence === 'possible' && isGermanQuery;
-  return createOutcome(isAccidentalName ? textResults : [...referenceResults, ...textResults]);
+  if (isAccidentalName(confidence, matches)) return createOutcome(textResults);
+  return createOutcome([...referenceResults, ...textResults]);
 }

@@ -11,7 +11,7 @@ export const searchEntrySchema = z.object({
   at: z.iso.datetime(),
 });
 
-export type SearchEntry = z.infer<typeof searchEntrySchema>;
+type SearchEntry = z.infer<typeof searchEntrySchema>;
 
 /** Puts `entry` first and drops an earlier entry whose query differs only in case or spacing. */
 export function addSearchEntry(entries: SearchEntry[], entry: SearchEntry): SearchEntry[] {

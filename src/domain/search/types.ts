@@ -9,7 +9,7 @@ export const MATCH_TYPES = ['reference', 'keyword', 'transliteration', 'arabic',
 export type MatchType = (typeof MATCH_TYPES)[number];
 
 /** One of the four texts of a verse. */
-export type TextSource = Translation | 'transliteration' | 'arabic';
+type TextSource = Translation | 'transliteration' | 'arabic';
 
 export interface VerseResult {
   matchType: Exclude<MatchType, 'root'>;
@@ -22,7 +22,7 @@ export interface VerseResult {
   wordIndexes: number[];
 }
 
-export interface RootResult {
+interface RootResult {
   matchType: 'root';
   root: Root;
 }
@@ -48,7 +48,16 @@ export interface Snippet {
   segments: SnippetSegment[];
 }
 
+/** All verses in one string, which is faster to load and to scan than 6,236 strings. */
+export interface Corpus {
+  text: string;
+  /** The offset at which each verse starts, followed by the length of `text`. */
+  verseOffsets: number[];
+}
+
 /** What the searchers over verse texts return. */
 export interface TextMatch extends Pick<VerseResult, 'matchType' | 'source' | 'wordIndexes'> {
   verseIndex: number;
+  /** False if the query matches only approximately or as part of a word. */
+  isWholeWord: boolean;
 }

@@ -21,5 +21,5 @@ export function searchArabic(query: string, index: ArabicIndex): TextMatch[] {
   const occurrences = needsSkeleton
     ? findOccurrences(skeletonKey, index.skeleton)
     : exactOccurrences;
-  return listVerseMatches(rankOccurrences(occurrences), 'arabic');
+  return listVerseMatches(rankOccurrences(occurrences, query), 'arabic');
 }

@@ -1,10 +1,7 @@
-import { getElementAt } from '../../getElementAt';
 import { MIN_QUERY_LENGTH } from '../types';
 import { joinPaddedWords, listFoldedWords } from './germanWords';
-import { createQueryTerm, type QueryTerm, SCORES } from './queryTerm';
+import { createQueryTerm, type QueryTerm } from './queryTerm';
 import type { KeywordIndex } from './types';
-
-const FRAGMENT_LENGTH = 5;
 
 /** Beside other words, these count only as part of the phrase. */
 const STOP_WORDS = new Set(
@@ -14,26 +11,24 @@ const STOP_WORDS = new Set(
   ),
 );
 
+/** The translations spell out every number. */
+// prettier-ignore
+const NUMERALS: Record<number, string> = {
+  2: 'zwei', 3: 'drei', 4: 'vier', 5: 'fünf', 6: 'sechs', 7: 'sieben', 8: 'acht', 9: 'neun',
+  10: 'zehn', 11: 'elf', 12: 'zwölf', 19: 'neunzehn', 20: 'zwanzig', 30: 'dreißig', 40: 'vierzig',
+  50: 'fünfzig', 60: 'sechzig', 70: 'siebzig', 80: 'achtzig', 100: 'hundert', 1000: 'tausend',
+};
+
 export interface KeywordQuery {
   terms: QueryTerm[];
   /** All words in order, without a final space because the last may be incomplete. */
   phrase: string | null;
-  /** Every matching verse contains one of these. They are fewer to scan for than the patterns. */
-  fragments: string[];
-}
-
-/** Compounds need no fragment of their own, because each contains one of the other patterns. */
-function listFragments(term: QueryTerm): string[] {
-  const patterns = term.filter(pattern => pattern.score > SCORES.compound);
-  const fragments = [...new Set(patterns.map(({ text }) => text.trim().slice(0, FRAGMENT_LENGTH)))];
-  return fragments.filter(
-    fragment => !fragments.some(other => other !== fragment && fragment.includes(other)),
-  );
 }
 
 /** Returns null if no verse can match. */
 export function parseKeywordQuery(queryText: string, index: KeywordIndex): KeywordQuery | null {
-  const words = listFoldedWords(queryText).filter(word => word !== '');
+  const text = queryText.replace(/\b\d+\b/g, digits => NUMERALS[Number(digits)] ?? digits);
+  const words = listFoldedWords(text);
   if (words.join('').length < MIN_QUERY_LENGTH) return null;
 
   const contentWords = words.filter(word => !STOP_WORDS.has(word));
@@ -44,12 +39,11 @@ export function parseKeywordQuery(queryText: string, index: KeywordIndex): Keywo
   const terms: QueryTerm[] = [];
   for (const word of requiredWords) {
     const term = createQueryTerm(word, word === words.at(-1), index);
-    if (term.length === 0) return null;
+    if (term.patterns.length === 0) return null;
     terms.push(term);
   }
   return {
     terms,
     phrase: words.length > 1 ? joinPaddedWords(words).trimEnd() : null,
-    fragments: listFragments(getElementAt(terms, 0)),
   };
 }

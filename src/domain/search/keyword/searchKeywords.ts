@@ -1,5 +1,6 @@
 import { getElementAt } from '../../getElementAt';
 import { type Translation, TRANSLATIONS } from '../../quran/types';
+import { getVerseText, listVersesContaining } from '../corpus';
 import { listIntegers } from '../listIntegers';
 import { listOffsets } from '../listOffsets';
 import { MAX_RESULT_COUNT, type TextMatch } from '../types';
@@ -14,12 +15,6 @@ interface Candidate {
   verseIndex: number;
   source: Translation;
   score: number;
-}
-
-interface KeywordOutcome {
-  matches: TextMatch[];
-  /** False if only parts of German words match, as they can for a transliteration. */
-  isGermanQuery: boolean;
 }
 
 /** Returns 0 if `text` lacks a term. */
@@ -40,16 +35,16 @@ function rankVerses(
   translation: Translation,
   index: KeywordIndex,
 ): Candidate[] {
+  const { fragments } = getElementAt(query.terms, 0);
   const candidates = new Map<number, Candidate>();
   // The selected translation comes first, so that it wins a tie.
   for (const source of new Set([translation, ...TRANSLATIONS])) {
-    for (const fragment of query.fragments) {
-      index.verseTexts[source].forEach((text, verseIndex) => {
-        if (!text.includes(fragment)) return;
-        const score = scoreText(text, query);
-        const previousScore = candidates.get(verseIndex)?.score ?? 0;
-        if (score > previousScore) candidates.set(verseIndex, { verseIndex, source, score });
-      });
+    const corpus = index.corpora[source];
+    const verseIndexes = fragments.flatMap(fragment => listVersesContaining(corpus, fragment));
+    for (const verseIndex of new Set(verseIndexes)) {
+      const score = scoreText(getVerseText(corpus, verseIndex), query);
+      const previousScore = candidates.get(verseIndex)?.score ?? 0;
+      if (score > previousScore) candidates.set(verseIndex, { verseIndex, source, score });
     }
   }
   return [...candidates.values()].sort(
@@ -59,18 +54,15 @@ function rankVerses(
 
 /** Lists the words covered by each occurrence of `pattern`, which starts with a space. */
 function listCoveredWords(text: string, pattern: string): number[] {
-  const wordIndexes: number[] = [];
-  for (const offset of listOffsets(text, pattern)) {
+  return listOffsets(text, pattern).flatMap(offset => {
     const firstIndex = text.slice(0, offset).split(' ').length - 1;
-    wordIndexes.push(
-      ...listIntegers(firstIndex, firstIndex + pattern.trim().split(' ').length - 1),
-    );
-  }
-  return wordIndexes;
+    const wordCount = pattern.trim().split(' ').length;
+    return listIntegers(firstIndex, firstIndex + wordCount - 1);
+  });
 }
 
 function listMatchedWords(text: string, { terms, phrase }: KeywordQuery): number[] {
-  const patterns = terms.flat().map(pattern => pattern.text);
+  const patterns = terms.flatMap(term => term.patterns).map(pattern => pattern.text);
   if (phrase) patterns.push(phrase);
   const wordIndexes = new Set(patterns.flatMap(pattern => listCoveredWords(text, pattern)));
   return [...wordIndexes].sort((first, second) => first - second);
@@ -81,20 +73,16 @@ export function searchKeywords(
   queryText: string,
   translation: Translation,
   index: KeywordIndex,
-): KeywordOutcome {
+): TextMatch[] {
   const query = parseKeywordQuery(queryText, index);
-  if (!query) return { matches: [], isGermanQuery: false };
+  if (!query) return [];
 
   const candidates = rankVerses(query, translation, index).slice(0, MAX_RESULT_COUNT);
-  return {
-    matches: candidates.map(({ verseIndex, source }) => ({
-      matchType: 'keyword',
-      verseIndex,
-      source,
-      wordIndexes: listMatchedWords(getElementAt(index.verseTexts[source], verseIndex), query),
-    })),
-    isGermanQuery: candidates.some(
-      ({ score }) => score >= query.terms.length * SCORES.inflectedForm,
-    ),
-  };
+  return candidates.map(({ verseIndex, source, score }) => ({
+    matchType: 'keyword',
+    verseIndex,
+    source,
+    wordIndexes: listMatchedWords(getVerseText(index.corpora[source], verseIndex), query),
+    isWholeWord: score >= query.terms.length * SCORES.inflectedForm,
+  }));
 }

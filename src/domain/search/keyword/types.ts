@@ -1,4 +1,5 @@
 import type { Translation } from '../../quran/types';
+import type { Corpus } from '../types';
 
 export interface WordFamily {
   /** The inflected forms of one word. */
@@ -7,9 +8,9 @@ export interface WordFamily {
   compounds: string[];
 }
 
-/** All words are folded, and all texts are joined by `joinPaddedWords`. */
+/** All words are folded, and each verse is joined by `joinPaddedWords`. */
 export interface KeywordIndex {
-  verseTexts: Record<Translation, string[]>;
+  corpora: Record<Translation, Corpus>;
   /** The distinct words of both translations. */
   vocabulary: string;
   wordFamilies: WordFamily[];

@@ -1,19 +1,9 @@
 import { getElementAt } from '../../getElementAt';
+import { findVerseIndex } from '../corpus';
 import { listIntegers } from '../listIntegers';
 import { MAX_RESULT_COUNT, type TextMatch } from '../types';
 import { countBoundaries } from './boundaries';
 import type { Occurrence } from './types';
-
-function findVerseIndex({ index, start }: Occurrence): number {
-  let low = 0;
-  let high = index.verseOffsets.length - 1;
-  while (high - low > 1) {
-    const middle = Math.floor((low + high) / 2);
-    if (getElementAt(index.verseOffsets, middle) <= start) low = middle;
-    else high = middle;
-  }
-  return low;
-}
 
 /**
  * Adjacent words can share a letter, since doubled letters are collapsed. The first word is
@@ -35,10 +25,15 @@ export function listVerseMatches(
   const matches = new Map<number, TextMatch>();
   for (const occurrence of occurrences) {
     if (matches.size === MAX_RESULT_COUNT) break;
-    const verseIndex = findVerseIndex(occurrence);
+    const verseIndex = findVerseIndex(occurrence.index, occurrence.start);
     if (matches.has(verseIndex)) continue;
-    const wordIndexes = listCoveredWords(occurrence, verseIndex);
-    matches.set(verseIndex, { matchType: source, source, verseIndex, wordIndexes });
+    matches.set(verseIndex, {
+      matchType: source,
+      source,
+      verseIndex,
+      wordIndexes: listCoveredWords(occurrence, verseIndex),
+      isWholeWord: occurrence.isWholeWord,
+    });
   }
   return [...matches.values()];
 }

@@ -1,11 +1,9 @@
-/** The whole Quran in one normalised spelling, so that a match ignores spaces and verse ends. */
-export interface PhraseIndex {
-  /** All words without separators. */
-  text: string;
+import type { Corpus } from '../types';
+
+/** Its text has no separators, so that a match ignores spaces and verse ends. */
+export interface PhraseIndex extends Corpus {
   /** One digit of BOUNDARY_FLAGS per offset of `text`, and one for its end. */
   boundaries: string;
-  /** The offset at which each verse starts, followed by the length of `text`. */
-  verseOffsets: number[];
 }
 
 /** A range of `index.text`. `end` is exclusive. */
@@ -13,4 +11,5 @@ export interface Occurrence {
   index: PhraseIndex;
   start: number;
   end: number;
+  isWholeWord: boolean;
 }

@@ -1,24 +1,25 @@
-import { matchName } from './matchName';
+import { matchName, type NameMatch } from './matchName';
 import { parseReferenceQuery, type ReferenceQuery } from './parseReferenceQuery';
-import type { NameIndex,Passage } from './types';
+import type { NameIndex, Passage } from './types';
 
-interface PassageMatch {
+export interface PassageMatch {
   passages: Passage[];
-  /**
-   * `certain`: the query can only be a reference. `likely`: it is a name that may also be a word
-   * of the text. `possible`: it resembles a name.
-   */
-  confidence: 'certain' | 'likely' | 'possible';
+  /** `certain` if the query can only be a reference. A name alone may also be a keyword. */
+  confidence: 'certain' | 'high' | 'medium' | 'low';
 }
 
-const NO_MATCH: PassageMatch = { passages: [], confidence: 'possible' };
+function getConfidence({ passages, similarity }: NameMatch): PassageMatch['confidence'] {
+  if (similarity === 'spelling') return 'high';
+  const surahCount = new Set(passages.map(passage => passage.surah)).size;
+  return similarity === 'sound' || surahCount === 1 ? 'medium' : 'low';
+}
 
 /** A list of verses ("2:1,2,3") counts as the span from its first to its last. */
 function createPassage(surah: number, ayahs: number[], ayahTo: number | null): Passage {
   return { surah, ayahFrom: ayahs[0], ayahTo: ayahTo ?? ayahs.at(-1) };
 }
 
-/** The surah's number can accompany its name: "Al-Baqara 2:255", "Sure 36 Yasin". */
+/** The surah's number can accompany its name: "Bakara 2/255", "Sure 36 Yasin". */
 function createNamedPassage(surah: number, query: ReferenceQuery): Passage {
   const { numbers, ayahTo, isNumberBeforeName, hasVerseLabel } = query;
   const hasSurahNumber =
@@ -31,17 +32,21 @@ export function findPassages(queryText: string, loadNameIndex: () => NameIndex):
   const query = parseReferenceQuery(queryText);
   if (query.name === '') {
     const [surah, ...ayahs] = query.numbers;
-    if (surah === undefined || query.isVerseOnly) return NO_MATCH;
+    if (surah === undefined || query.isVerseOnly) return { passages: [], confidence: 'low' };
     return { passages: [createPassage(surah, ayahs, query.ayahTo)], confidence: 'certain' };
   }
 
   const index = loadNameIndex();
-  const verseMatch = matchName(queryText, index.verses);
-  if (verseMatch.isExact) return { passages: verseMatch.passages, confidence: 'certain' };
+  const verseMatch = matchName(queryText, index.verses, false);
+  if (verseMatch.similarity !== 'partial') {
+    return { passages: verseMatch.passages, confidence: 'certain' };
+  }
 
-  const surahMatch = matchName(query.name, index.surahs);
+  const surahMatch = matchName(query.name, index.surahs, query.isExplicit);
   const passages = surahMatch.passages.map(({ surah }) => createNamedPassage(surah, query));
-  if (passages.length > 0 && query.isExplicit) return { passages, confidence: 'certain' };
-  if (surahMatch.isExact) return { passages, confidence: 'likely' };
-  return { passages: [...passages, ...verseMatch.passages], confidence: 'possible' };
+  const confidence = getConfidence(surahMatch);
+  const isCertain = query.isExplicit || (confidence === 'high' && query.numbers.length > 0);
+  if (passages.length > 0 && isCertain) return { passages, confidence: 'certain' };
+  if (confidence === 'low') passages.push(...verseMatch.passages);
+  return { passages, confidence };
 }

@@ -3,7 +3,7 @@ import { createKeyboardKey, hasArabicLetters } from '../arabic/arabicKeys';
 import { listQueryKeys } from '../transliteration/listQueryKeys';
 import { coarsenPhoneticKey } from '../transliteration/phoneticKey';
 
-const ARTICLES = /^((der|die|das|the|[aeu](l|[tdrzsnşš]|[tds]h|sch))\p{M}*[ -]+)+/u;
+const ARTICLES = /^((der|die|das|the|[aeu](l|[tdrzsn]|[tds]h|sch))\p{M}*[ -]+)+/u;
 
 function removeArticle(name: string): string {
   return name.toLowerCase().normalize('NFD').replace(ARTICLES, '').normalize('NFC');
@@ -20,6 +20,8 @@ export function listSpellingKeys(name: string): string[] {
 
 /** Returns the sounds of `name` with and without its article, and without a final h after a. */
 export function listSoundKeys(name: string): string[] {
-  const keys = [name, removeArticle(name)].flatMap(listQueryKeys);
-  return [...new Set(keys.map(key => coarsenPhoneticKey(key).replace(/ah$/, 'a')))].filter(Boolean);
+  if (hasArabicLetters(name)) return [];
+
+  const keys = [...new Set([name.toLowerCase(), removeArticle(name)])].flatMap(listQueryKeys);
+  return [...new Set(keys.map(key => coarsenPhoneticKey(key).replace(/ah$/, 'a')))];
 }

@@ -1,7 +1,12 @@
+import { normalizeDigits } from '../../text/parseInteger';
 import { type Token, tokenizeReference } from './tokenizeReference';
 
 /** What remains of "Vers 5 der 2. Sure" or "S. 2, V. 5", neither of which has a name. */
 const NON_NAME = /^(der|die|the|s)$/;
+/** Excludes "40 Tage" and the chat spelling "fat7". */
+const NAME_BEFORE_NUMBER = /^\D+[ ,،.:;/(-]\d/;
+/** Identifies a verse whatever words surround it. */
+const VERSE_KEY = /\d:\d/;
 
 export interface ReferenceQuery {
   /** The words that are not labels. They may name a surah. */
@@ -14,7 +19,7 @@ export interface ReferenceQuery {
   hasVerseLabel: boolean;
   /** True for "Vers 5", which lacks a surah. */
   isVerseOnly: boolean;
-  /** Whether a number or a label such as "Sure" marks the query as a reference. */
+  /** True with a label such as "Sure", or with a separate number after the name. */
   isExplicit: boolean;
 }
 
@@ -52,7 +57,7 @@ export function parseReferenceQuery(query: string): ReferenceQuery {
   const tokens = dropIncompleteLabel(tokenizeReference(query));
   const types = tokens.map(token => token.type);
   const words = tokens.filter(token => token.type === 'word').map(token => token.text);
-  const name = words.join(' ').replace(NON_NAME, '');
+  const name = VERSE_KEY.test(query) ? '' : words.join(' ').replace(NON_NAME, '');
   const { numbers, ayahTo } = parseNumbers(tokens, name !== '');
 
   const hasVerseLabel = types.includes('verseLabel');
@@ -64,6 +69,9 @@ export function parseReferenceQuery(query: string): ReferenceQuery {
     isNumberBeforeName: types.indexOf('number') < types.indexOf('word'),
     hasVerseLabel,
     isVerseOnly: types[0] === 'verseLabel' && numbers.length < 2,
-    isExplicit: numbers.length > 0 || hasVerseLabel || types.includes('surahLabel'),
+    isExplicit:
+      types.includes('surahLabel') ||
+      (hasVerseLabel && numbers.length > 0) ||
+      NAME_BEFORE_NUMBER.test(normalizeDigits(query)),
   };
 }

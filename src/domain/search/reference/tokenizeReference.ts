@@ -1,25 +1,37 @@
 import { normalizeDigits } from '../../text/parseInteger';
 
-/** A digit before letters is a chat letter ("a3raf"), unless a verse label follows ("2v3"). */
-const TOKEN = /(?:[\p{L}\p{M}'‘’`´]|[235679](?=[a-z])(?!v|ay|ff?\b|bis))+|\d+|[-–—+&]/gu;
-const ARABIC_VOWEL_SIGNS = /[\u064B-\u0652]/g;
+/** A digit before letters is a chat letter ("a3raf"), unless a label follows ("2v3", "23f"). */
+const TOKEN = /(?:[\p{L}\p{M}]|[235679](?=[a-z])(?!v|ay|ff?\b|bis))+|\d+|[\p{Pd}−+&]/gu;
+const APOSTROPHES_AND_VOWEL_SIGNS = /['‘’`´ʿʾ\u064B-\u0652]/g;
+
+function createWordPattern(...alternatives: string[]): RegExp {
+  return new RegExp(`^(${alternatives.join('|')})$`, 'u');
+}
 
 /** Tested before diacritics are folded, which keeps the name "Şura" apart from the label "Sura". */
 const TOKEN_PATTERNS = [
   ['number', /^\d+$/],
   [
     'surahLabel',
-    /^(s([uûū]|ou|oo)r(e|a|ah|eh|at|ate|atu|at[au]l|etu|etul|esi|esinin)|kapitel|chapter|(ال)?سور[ةه])$/,
+    createWordPattern(
+      's([uûū]|ou|oo)r([ae]h?|[ae]t([aeu]([lnrstdz]|sh)?)?|esi(nin)?)',
+      'koransure|kap|kapitel|ch|chapter|(ال)?سور[ةه]',
+    ),
   ],
   [
     'verseLabel',
-    /^(v|vv|vers|verse|verses|verset|[aâā]+[yj](a|ah|at|et|eti|etler|etleri)|(ال)?[آاأ]ي([ةه]|ات))$/,
+    createWordPattern('vv?|vs|vers(e|es|et)?|[aâā]+[yj](a[ht]?|et(ler)?i?)|(ال)?[آاأ]ي([ةه]|ات)'),
   ],
-  ['bookLabel', /^(q|qs|[kq][ou]r['‘’`´ʾ]?[aā]ns?|(ال)?قر[آا]ن)$/],
-  ['span', /^([-–—+&]|bis|und|to|and|ve|[اإ]لى)$/],
+  ['span', createWordPattern('[\\p{Pd}−+&]|bis|und|u|to|and|ve|[اإ]لى')],
   ['nextVerse', /^f$/],
   ['followingVerses', /^ff$/],
-  ['filler', /^(aus|von|in|nr|nummer|no|vgl|siehe|of|from|من|رقم)$/],
+  [
+    'filler',
+    createWordPattern(
+      'qs?|[kq][ou]r[aâā]n(s|vers|stelle)?|(heilig|edl)e[nr]?|holy|[iı]|kerim|şerife?',
+      'aus|von|i[mn]|des|nr|nummer|no|vgl|siehe|of|from|(ال)?قر[آا]ن|الكريم|من|رقم',
+    ),
+  ],
 ] as const;
 
 export interface Token {
@@ -28,8 +40,10 @@ export interface Token {
 }
 
 export function tokenizeReference(query: string): Token[] {
+  const unmarkedQuery = query.replace(APOSTROPHES_AND_VOWEL_SIGNS, '').normalize('NFKC');
+  // The lower case of the Turkish İ keeps a combining dot.
   const texts =
-    normalizeDigits(query).toLowerCase().replace(ARABIC_VOWEL_SIGNS, '').match(TOKEN) ?? [];
+    normalizeDigits(unmarkedQuery).replaceAll('İ', 'i').toLowerCase().match(TOKEN) ?? [];
   return texts.map(text => ({
     text,
     type: TOKEN_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'word',

@@ -5,14 +5,15 @@ export interface Passage {
   ayahTo?: number;
 }
 
-/** The keys of all names of one passage. */
-export interface NameEntry {
-  passage: Passage;
-  spellings: string[];
-  sounds: string[];
+/** Name keys, grouped by their first letter. */
+export type KeyTable = Record<string, { key: string; passage: Passage }[]>;
+
+export interface NameTables {
+  spellings: KeyTable;
+  sounds: KeyTable;
 }
 
 export interface NameIndex {
-  surahs: NameEntry[];
-  verses: NameEntry[];
+  surahs: NameTables;
+  verses: NameTables;
 }

@@ -3,15 +3,18 @@ import type { Root } from '../../lexicon/types';
 import { LATIN_CONSONANTS } from '../../quran/arabicLetters';
 import { foldText } from '../../text/foldText';
 
-const SEPARATOR = /[\s.,·–-]+/;
+const SEPARATOR = /^wurzel|[\s.,،:/·√–-]+/;
 const MIN_LETTER_COUNT = 2;
+/** A digit is a chat letter in "r-7-m", but not in "Q 2:5" or "3-9". */
+const REFERENCE_NUMBERS = /[^-]\d|^[\d-]+$/;
 
 /** Plain, academic, German, Turkish and chat spellings beside those of LATIN_CONSONANTS. */
 // prettier-ignore
 const OTHER_SPELLINGS: Readonly<Record<string, string>> = {
   'ء': "ʾ ' ‘ a 2 ا أ إ آ ؤ ئ", 'ث': 'ṯ t', 'ج': 'ǧ g c dj dsch dž', 'ح': 'h 7',
-  'خ': 'ḫ ch h x 5', 'ذ': 'ḏ d z', 'ش': 'š ş sch s', 'ص': 's 9', 'ض': 'd', 'ط': 't 6', 'ظ': 'z',
-  'ع': "ʿ ' ’ ` a 3", 'غ': 'ġ ğ g', 'ق': 'ḳ k 9', 'ه': 'هـ', 'و': 'v u', 'ي': 'j i ى',
+  'خ': 'ḫ ch h x 5', 'ذ': 'ḏ d z', 'ش': 'š ş sch s', 'ص': 's 9',
+  'ض': 'd dh', 'ط': 't 6', 'ظ': 'z dh', 'ع': "ʿ ' ’ ` a 3", 'غ': 'ġ ğ g', 'ق': 'ḳ k 9',
+  'ه': 'هـ', 'و': 'v u', 'ي': 'j i ى',
 };
 
 function listArabicLetters(spelling: string): string[] {
@@ -29,8 +32,7 @@ function listArabicLetters(spelling: string): string[] {
  */
 export function searchRoots(query: string, loadRoots: () => Root[]): Root[] {
   const spellings = query.toLowerCase().split(SEPARATOR).filter(Boolean);
-  // Digits alone are a reference, although some are also chat letters.
-  if (spellings.length < MIN_LETTER_COUNT || !/\p{L}/u.test(query)) return [];
+  if (spellings.length < MIN_LETTER_COUNT || REFERENCE_NUMBERS.test(query)) return [];
   if (spellings.some(spelling => listArabicLetters(spelling).length === 0)) return [];
 
   const letterOptions = spellings.map(listArabicLetters);

@@ -6,81 +6,105 @@ import type { Occurrence, PhraseIndex } from '../phrase/types';
 import { listConsonantTrigrams } from './consonantTrigrams';
 import type { TransliterationIndex } from './types';
 
-const BLOCK_LENGTH = 16;
+const BLOCK_LENGTH = 8;
 const MAX_CANDIDATE_COUNT = 32;
-/** Relative to the block with the most trigrams. */
-const MIN_TRIGRAM_RATIO = 0.6;
+const MIN_COVERAGE = 0.22;
+/** Relative to the best candidate. */
+const MIN_COVERAGE_RATIO = 0.6;
 /** A key has no error allowance for its first letters, because short German words would match. */
 const EXACT_KEY_LENGTH = 4;
 const MAX_ERROR_RATIO = 0.25;
 
-interface Candidates {
+interface Candidate {
   key: string;
-  /** The blocks of the text in which the key may start, the most likely first. */
-  blockIndexes: number[];
-  /** The share of the key's trigrams that the first block has. */
+  /** `key` may start in this block of the text or in the next one. */
+  blockIndex: number;
+  /** The share of the key's trigrams that support this start. */
   coverage: number;
 }
 
-function findCandidates(key: string, index: TransliterationIndex): Candidates {
+interface ScoredOccurrence extends Occurrence {
+  errorCount: number;
+}
+
+function getMaxErrorCount(key: string): number {
+  return Math.floor((key.length - EXACT_KEY_LENGTH) * MAX_ERROR_RATIO);
+}
+
+function listCandidates(key: string, index: TransliterationIndex): Candidate[] {
   const trigrams = listConsonantTrigrams(key);
   const countByBlock = new Map<number, number>();
-  let maxCount = 0;
   for (const trigram of trigrams) {
     index.offsetsByTrigram[trigram.letters]?.forEach(offset => {
       const blockIndex = Math.floor((offset - trigram.offset) / BLOCK_LENGTH);
-      const count = (countByBlock.get(blockIndex) ?? 0) + 1;
-      countByBlock.set(blockIndex, count);
-      if (count > maxCount) maxCount = count;
+      countByBlock.set(blockIndex, (countByBlock.get(blockIndex) ?? 0) + 1);
     });
   }
 
-  const blocks: { blockIndex: number; count: number }[] = [];
+  const candidates: Candidate[] = [];
   countByBlock.forEach((count, blockIndex) => {
-    if (count >= maxCount * MIN_TRIGRAM_RATIO) blocks.push({ blockIndex, count });
+    // An inserted or omitted letter can shift the later trigrams into the next block.
+    const coverage = (count + (countByBlock.get(blockIndex + 1) ?? 0)) / trigrams.length;
+    if (coverage >= MIN_COVERAGE) candidates.push({ key, blockIndex, coverage });
   });
-  blocks.sort((first, second) => second.count - first.count);
-  return {
-    key,
-    blockIndexes: blocks.slice(0, MAX_CANDIDATE_COUNT).map(block => block.blockIndex),
-    coverage: maxCount / Math.max(1, trigrams.length),
-  };
+  return candidates;
+}
+
+function selectBestCandidates(candidates: Candidate[]): Candidate[] {
+  const maxCoverage = candidates.reduce((max, { coverage }) => Math.max(max, coverage), 0);
+  return candidates
+    .filter(({ coverage }) => coverage >= maxCoverage * MIN_COVERAGE_RATIO)
+    .sort((first, second) => second.coverage - first.coverage)
+    .slice(0, MAX_CANDIDATE_COUNT);
 }
 
 /** The edits of a match can extend it into the previous word or verse. */
-function alignToWordStart(index: PhraseIndex, start: number, errorCount: number): number {
+function findAlignedStart(
+  index: PhraseIndex,
+  start: number,
+  errorCount: number,
+): number | undefined {
   const offsets = listIntegers(start, start + errorCount);
-  return offsets.find(offset => hasBoundary(index, offset, 'wordStart')) ?? start;
+  return (
+    offsets.find(offset => hasBoundary(index, offset, 'wordStart')) ??
+    offsets.find(offset => hasBoundary(index, offset, 'stemStart'))
+  );
 }
 
-/** Finds the passages with the smallest edit distance to the most promising of `keys`. */
+function matchCandidate(
+  { key, blockIndex }: Candidate,
+  index: PhraseIndex,
+): ScoredOccurrence | null {
+  const maxErrorCount = getMaxErrorCount(key);
+  const windowStart = Math.max(0, blockIndex * BLOCK_LENGTH - maxErrorCount);
+  const windowEnd = (blockIndex + 2) * BLOCK_LENGTH + key.length + maxErrorCount;
+  const [match] = findApproximateMatches(
+    index.text.slice(windowStart, windowEnd),
+    key,
+    maxErrorCount,
+  );
+  if (!match) return null;
+
+  const start = findAlignedStart(index, windowStart + match.start, match.errors);
+  if (start === undefined) return null;
+  return {
+    index,
+    start,
+    end: windowStart + match.end,
+    isWholeWord: false,
+    errorCount: match.errors,
+  };
+}
+
+/** Finds the passages within a small edit distance of one of `keys`, the closest first. */
 export function findApproximateOccurrences(
   keys: string[],
   index: TransliterationIndex,
 ): Occurrence[] {
-  const [candidates] = keys
-    .map(key => findCandidates(key, index))
-    .sort((first, second) => second.coverage - first.coverage);
-  if (!candidates) return [];
-
-  const { key, blockIndexes } = candidates;
-  const maxErrors = Math.floor((key.length - EXACT_KEY_LENGTH) * MAX_ERROR_RATIO);
-  if (maxErrors < 1) return [];
-
-  const occurrences = blockIndexes.flatMap(blockIndex => {
-    const windowStart = Math.max(0, blockIndex * BLOCK_LENGTH - maxErrors);
-    const windowEnd = (blockIndex + 1) * BLOCK_LENGTH + key.length + maxErrors;
-    const window = index.recited.text.slice(windowStart, windowEnd);
-    return findApproximateMatches(window, key, maxErrors)
-      .slice(0, 1)
-      .map(({ start, end, errors }) => ({
-        index: index.recited,
-        start: alignToWordStart(index.recited, windowStart + start, errors),
-        end: windowStart + end,
-        errors,
-      }));
-  });
-  return occurrences.sort(
-    (first, second) => first.errors - second.errors || first.start - second.start,
-  );
+  const candidates = keys
+    .filter(key => getMaxErrorCount(key) > 0)
+    .flatMap(key => listCandidates(key, index));
+  return selectBestCandidates(candidates)
+    .flatMap(candidate => matchCandidate(candidate, index.recited) ?? [])
+    .sort((first, second) => first.errorCount - second.errorCount || first.start - second.start);
 }

@@ -1,5 +1,6 @@
 import { findOccurrences, rankOccurrences } from '../phrase/findOccurrences';
 import { listVerseMatches } from '../phrase/listVerseMatches';
+import type { Occurrence } from '../phrase/types';
 import type { TextMatch } from '../types';
 import { findApproximateOccurrences } from './findApproximateOccurrences';
 import { listQueryKeys } from './listQueryKeys';
@@ -7,19 +8,31 @@ import { coarsenPhoneticKey } from './phoneticKey';
 import type { TransliterationIndex } from './types';
 
 const MIN_KEY_LENGTH = 3;
+/** German letter sequences and numbers. */
+const NON_TRANSLITERATION = /ä|pf|ung\b|\b\d\d+\b/i;
 /** Silent inside a verse ("qāla llāhu"). Without it, a short key would match unrelated words. */
-const CONNECTING_VOWEL = /^[aiu](?=.{8})/;
+const ARTICLE_VOWEL = /^a(?=.{8})/;
+/** The next word of the verse can absorb it: "qawlan min" sounds as "qawlam min". */
+const FINAL_N = /(?<=.{6})n$/;
 
-export function searchTransliteration(query: string, index: TransliterationIndex): TextMatch[] {
+function findBestOccurrences(query: string, index: TransliterationIndex): Occurrence[] {
   const keys = listQueryKeys(query).filter(key => key.length >= MIN_KEY_LENGTH);
   const coarseKeys = [...new Set(keys.map(coarsenPhoneticKey))];
-  const recitedKeys = new Set(coarseKeys.flatMap(key => [key, key.replace(CONNECTING_VOWEL, '')]));
-
-  const exactOccurrences = rankOccurrences([
+  const exactOccurrences = [
     ...keys.flatMap(key => findOccurrences(key, index.isolated)),
-    ...[...recitedKeys].flatMap(key => findOccurrences(key, index.recited)),
-  ]);
-  const occurrences =
-    exactOccurrences.length > 0 ? exactOccurrences : findApproximateOccurrences(coarseKeys, index);
-  return listVerseMatches(occurrences, 'transliteration');
+    ...coarseKeys.flatMap(key => findOccurrences(key.replace(ARTICLE_VOWEL, ''), index.recited)),
+  ];
+  if (exactOccurrences.length > 0) return rankOccurrences(exactOccurrences, query);
+
+  const assimilatedOccurrences = coarseKeys
+    .filter(key => FINAL_N.test(key))
+    .flatMap(key => findOccurrences(key.replace(FINAL_N, ''), index.recited));
+  if (assimilatedOccurrences.length > 0) return assimilatedOccurrences;
+
+  return findApproximateOccurrences(coarseKeys, index);
+}
+
+export function searchTransliteration(query: string, index: TransliterationIndex): TextMatch[] {
+  if (NON_TRANSLITERATION.test(query)) return [];
+  return listVerseMatches(findBestOccurrences(query, index), 'transliteration');
 }
