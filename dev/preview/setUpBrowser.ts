@@ -12,6 +12,11 @@ export function setUpBrowser(): void {
   // The bottom sheet's input calls this method, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
+  // Unlike a phone, a browser scrolls a container with hidden overflow to reveal the focus.
+  const sheetStyle = document.createElement('style');
+  sheetStyle.textContent = '[role=dialog], [role=dialog] > div { overflow: clip !important }';
+  document.head.append(sheetStyle);
+
   Object.assign(globalThis, { runDevCommand });
   if (!globalThis.previewOptions) return;
   const { apiUrl, devCommands } = globalThis.previewOptions;

@@ -42,7 +42,7 @@ export async function openApp(
   );
   await page.clock.setSystemTime(now);
   await page.goto(`/${path}`);
-  await expect(page.getByRole('button').first()).toBeVisible();
+  await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible();
 }
 
 export async function runDevCommand(page, group, command) {

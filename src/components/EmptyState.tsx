@@ -1,12 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme';
 
 import { EightPointStar } from './art/EightPointStar';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+const MAX_STAR_SIZE = 150;
+const STAR_HEIGHT_RATIO = 0.17;
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -17,11 +21,12 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const starSize = Math.min(MAX_STAR_SIZE, useSafeAreaFrame().height * STAR_HEIGHT_RATIO);
   return (
     <View style={styles.container}>
-      <View style={styles.artwork}>
-        <EightPointStar size={140} fill="verseSurface" stroke="verseOutline" strokeWidth={1.5}>
-          <Icon icon={icon} size={44} color="accentEdge" />
+      <View style={[styles.artwork, { marginTop: starSize - MAX_STAR_SIZE / 2 }]}>
+        <EightPointStar size={starSize} fill="verseSurface" stroke="verseOutline" strokeWidth={1.5}>
+          <Icon icon={icon} size={starSize / 3} color="accentEdge" />
         </EightPointStar>
       </View>
       <Text role="heading" variant="title3" align="center">
@@ -43,6 +48,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
-  artwork: { alignItems: 'center', marginTop: '12%', marginBottom: spacing.md },
+  artwork: { alignItems: 'center', marginBottom: spacing.md },
   message: { marginBottom: spacing.md },
 });

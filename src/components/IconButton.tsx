@@ -6,12 +6,19 @@ import { type ColorName, createThemedStyles, radii } from '@/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const ICON_COLORS = {
+  outlined: 'textPrimary',
+  plain: 'textPrimary',
+  tinted: 'brandText',
+  night: 'onNight',
+} as const;
+
 export interface IconButtonProps {
   icon: LucideIcon;
   label: string;
   onPress: () => void;
   /** `night` is for buttons on artwork. */
-  variant?: 'outlined' | 'plain' | 'night';
+  variant?: keyof typeof ICON_COLORS;
   color?: ColorName;
   fill?: ColorName;
   disabled?: boolean;
@@ -21,7 +28,7 @@ export function IconButton({
   icon,
   label,
   variant = 'outlined',
-  color = variant === 'night' ? 'onNight' : 'textPrimary',
+  color = ICON_COLORS[variant],
   fill,
   ...touchableProps
 }: IconButtonProps): ReactElement {
@@ -42,5 +49,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   outlined: { backgroundColor: colors.surface, borderColor: colors.outline },
   plain: { borderColor: colors.transparent },
+  tinted: { backgroundColor: colors.brandSurface, borderColor: colors.brandSurface },
   night: { backgroundColor: colors.nightControl, borderColor: colors.nightOutline },
 }));

@@ -19,9 +19,9 @@ interface PagerProps {
 export function Pager({ left, right, children }: PagerProps): ReactElement {
   return (
     <View style={styles.row}>
-      <IconButton icon={ChevronLeft} {...left} />
+      <IconButton variant="tinted" icon={ChevronLeft} {...left} />
       <View style={styles.content}>{children}</View>
-      <IconButton icon={ChevronRight} {...right} />
+      <IconButton variant="tinted" icon={ChevronRight} {...right} />
     </View>
   );
 }

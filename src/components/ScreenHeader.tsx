@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { BackButton } from './BackButton';
 import { HeaderBar } from './HeaderBar';
@@ -49,4 +49,7 @@ export function ScreenHeader({
   );
 }
 
-const styles = StyleSheet.create({ titles: { flex: 1 }, action: { minWidth: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  titles: { flex: 1, marginHorizontal: -spacing.sm },
+  action: { minWidth: MIN_TOUCH_SIZE },
+});

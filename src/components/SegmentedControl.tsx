@@ -41,11 +41,16 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  track: { flexDirection: 'row', borderRadius: radii.input, backgroundColor: colors.controlTrack },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.input,
+    backgroundColor: colors.controlTrack,
+  },
   segment: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'center',
-    paddingVertical: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.input,
     borderWidth: 3,
     borderColor: colors.controlTrack,

@@ -15,7 +15,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-    boxShadow: `0 -6px 24px ${colors.shadow}`,
+    boxShadow: `0 -1px 0 ${colors.outlineStrong}, 0 -6px 24px ${colors.shadow}`,
     pointerEvents: 'none',
   },
 }));

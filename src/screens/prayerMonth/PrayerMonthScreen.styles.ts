@@ -10,11 +10,11 @@ export const useStyles = createThemedStyles(colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingLeft: spacing.sm,
     paddingVertical: 9,
   },
   todayRow: { backgroundColor: colors.brandSurface },
   ramadanRow: { backgroundColor: colors.accentSurface },
-  dayCell: { flex: 1.25 },
+  dayCell: { flex: 1.15 },
   cell: { flex: 1, alignItems: 'center', gap: 2 },
 }));

@@ -8,7 +8,7 @@ export const useStyles = createThemedStyles(colors => ({
     marginBottom: -spacing.sm,
   },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  notices: { gap: spacing.sm },
+  notices: { gap: spacing.sm, paddingBottom: spacing.xs },
   pending: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
   result: { gap: spacing.xs, paddingTop: spacing.md },
   resultHeader: {
