@@ -539,7 +539,7 @@
   nameTransliterated: Al-Qalam
   aliases: [Kalem, The Pen, Die Schreibfeder, Die Feder, Der Stift, Nun, نون]
   introduction: >-
-    Das Schreibrohr des ersten Verses ist nach al-Dschalalain jenes, mit dem alles Geschehen auf die wohlverwahrte Tafel geschrieben wurde. Die Sure nimmt den Propheten gegen den Vorwurf der Besessenheit in Schutz und rühmt seinen Charakter. Sie erzählt von Gartenbesitzern, die den Armen nichts gönnten und ihre Ernte verloren, und mahnt mit Yunus zur Geduld. Gewöhnlich gilt sie als mekkanisch; in der hier benutzten Ausgabe Ibn Kathirs ist sie als medinensisch überschrieben.
+    Das Schreibrohr des ersten Verses ist nach al-Dschalalain jenes, mit dem alles Geschehen auf die wohlbehütete Tafel geschrieben wurde. Die Sure nimmt den Propheten gegen den Vorwurf der Besessenheit in Schutz und rühmt seinen Charakter. Sie erzählt von Gartenbesitzern, die den Armen nichts gönnten und ihre Ernte verloren, und mahnt mit Yunus zur Geduld. Gewöhnlich gilt sie als mekkanisch; in der hier benutzten Ausgabe Ibn Kathirs ist sie als medinensisch überschrieben.
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
 
 - number: 69
@@ -675,7 +675,7 @@
   nameTransliterated: Al-Burudsch
   aliases: [Büruc, Al-Buruj, The Constellations, Die Türme, Die Sternzeichen, The Mansions of the Stars]
   introduction: >-
-    Nach dem Schwur beim Himmel mit seinen Sternbildern erinnert die Sure an die Leute des Grabens, die Gläubige ins Feuer warfen und dabei zusahen. Vorzuwerfen hatten sie ihnen nichts als den Glauben an Allah. Verfolgern, die nicht bereuen, wird die Hölle angekündigt, den Gläubigen das Paradies. Die in Mekka offenbarten Verse nennen Allah streng im Zugriff und zugleich vergebend und liebevoll; sie enden beim Koran auf der wohlverwahrten Tafel.
+    Nach dem Schwur beim Himmel mit seinen Sternbildern erinnert die Sure an die Leute des Grabens, die Gläubige ins Feuer warfen und dabei zusahen. Vorzuwerfen hatten sie ihnen nichts als den Glauben an Allah. Verfolgern, die nicht bereuen, wird die Hölle angekündigt, den Gläubigen das Paradies. Die in Mekka offenbarten Verse nennen Allah streng im Zugriff und zugleich vergebend und liebevoll; sie enden beim Koran auf der wohlbehüteten Tafel.
   sourceName: Tafsir al-Dschalalain und Tafsir Ibn Kathir
 
 - number: 86
