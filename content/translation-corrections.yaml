@@ -24,81 +24,114 @@
 - { translation: bubenheim, verse: '3:47', from: ',Sei!’', to: '‚Sei!‘' }
 - { translation: bubenheim, verse: '3:49', from: ',Gewiß', to: '‚Gewiß' }
 - { translation: bubenheim, verse: '3:51', from: 'Weg’', to: 'Weg‘' }
+- { translation: bubenheim, verse: '3:55', from: 'zu mir empor', to: 'zu Mir empor' }
 - { translation: bubenheim, verse: '3:73', from: 'folgt. Sag', to: 'folgt.“ Sag' }
 - { translation: bubenheim, verse: '3:76', from: 'Gottes fürchtigen', to: 'Gottesfürchtigen' }
+- { translation: bubenheim, verse: '3:80', from: 'Herren nehmen', to: 'Herren zu nehmen' }
 - { translation: bubenheim, verse: '3:84', from: '’“Isa', to: '’Isa' }
 - { translation: bubenheim, verse: '3:84', from: 'von Ihnen', to: 'von ihnen' }
+- { translation: bubenheim, verse: '3:108', from: 'Weltenbewohner', to: 'Weltenbewohner.' }
 - { translation: bubenheim, verse: '3:112', from: 'werden-,', to: 'werden -,' }
 - { translation: bubenheim, verse: '3:124', from: 'sagtest:“Genügt', to: 'sagtest: „Genügt' }
 - { translation: bubenheim, verse: '3:178', from: 'sei.Wir', to: 'sei. Wir' }
 - { translation: bubenheim, verse: '3:178', from: 'was wir', to: 'was Wir' }
+- { translation: bubenheim, verse: '3:181', from: 'sagen „Kostet', to: 'sagen: „Kostet' }
 - { translation: bubenheim, verse: '3:193', from: ',Glaubt an euren Herrn.’', to: '‚Glaubt an euren Herrn.‘' }
 - { translation: bubenheim, verse: '4:12', from: 'vom dem', to: 'von dem' }
 - { translation: bubenheim, verse: '4:23', from: 'Milchschwestem', to: 'Milchschwestern' }
 - { translation: bubenheim, verse: '4:46', from: 'ra’ina““', to: '„ra’ina“' }
+- { translation: bubenheim, verse: '4:84', from: 'gemacht und sporne', to: 'gemacht - und sporne' }
 - { translation: bubenheim, verse: '4:92', from: 'Versehen’', to: 'Versehen' }
 - { translation: bubenheim, verse: '4:102', from: 'treten’', to: 'treten' }
 - { translation: bubenheim, verse: '4:111', from: 'begeht’', to: 'begeht' }
+- { translation: bubenheim, verse: '4:115', from: 'einem, anderen', to: 'einem anderen' }
 - { translation: bubenheim, verse: '4:127', from: 'Bescheid.', to: 'Bescheid.“' }
 - { translation: bubenheim, verse: '4:140', from: "\n", to: ' ' }
 - { translation: bubenheim, verse: '4:163', from: '„Isa', to: '’Isa' }
 - { translation: bubenheim, verse: '4:176', from: 'Bescheid.', to: 'Bescheid.“' }
+- { translation: bubenheim, verse: '5:12', from: 'den Kinder Isra’ils', to: 'den Kindern Isra’ils' }
 - { translation: bubenheim, verse: '5:14', from: 'Christen’', to: 'Christen' }
+- { translation: bubenheim, verse: '5:15', from: 'ist, nunmehr', to: 'ist nunmehr' }
 - { translation: bubenheim, verse: '5:41', from: 'glauben, Und', to: 'glauben. Und' }
+- { translation: bubenheim, verse: '5:48', from: 'hat? prüfe', to: 'hat, prüfe' }
 - { translation: bubenheim, verse: '5:53', from: 'hinfallig', to: 'hinfällig' }
 - { translation: bubenheim, verse: '5:69', from: 'Säbier', to: 'Sabier' }
 - { translation: bubenheim, verse: '5:87', from: 'hat. und', to: 'hat, und' }
 - { translation: bubenheim, verse: '5:109', from: '?’“', to: '?“' }
 - { translation: bubenheim, verse: '5:110', from: ',Das', to: '‚Das' }
 - { translation: bubenheim, verse: '5:110', from: 'Zauberei’', to: 'Zauberei‘' }
+- { translation: bubenheim, verse: '5:114', from: 'Isa, der', to: '’Isa, der' }
 - { translation: bubenheim, verse: '5:116', from: ',Nehmt', to: '‚Nehmt' }
 - { translation: bubenheim, verse: '5:116', from: 'Göttern!’', to: 'Göttern!‘' }
 - { translation: bubenheim, verse: '5:117', from: ',Dient', to: '‚Dient' }
 - { translation: bubenheim, verse: '5:117', from: 'Herrn!', to: 'Herrn!‘' }
+- { translation: bubenheim, verse: '6:12', from: 'Schaut; wie', to: 'Schaut, wie' }
 - { translation: bubenheim, verse: '6:59', from: 'verfugt', to: 'verfügt' }
 - { translation: bubenheim, verse: '6:76', from: 'untergehen’', to: 'untergehen' }
 - { translation: bubenheim, verse: '6:79', from: 'Götzendienern.', to: 'Götzendienern.“' }
+- { translation: bubenheim, verse: '6:83', from: 'unser Beweismittel', to: 'Unser Beweismittel' }
 - { translation: bubenheim, verse: '6:86', from: 'lsma’il', to: 'Isma’il' }
 - { translation: bubenheim, verse: '6:91', from: 'gebührt’', to: 'gebührt' }
 - { translation: bubenheim, verse: '6:96', from: 'läßt’', to: 'läßt' }
 - { translation: bubenheim, verse: '6:104', from: 'einsicht bringende', to: 'einsichtbringende' }
+- { translation: bubenheim, verse: '6:112', from: 'Trug und wenn', to: 'Trug - und wenn' }
 - { translation: bubenheim, verse: '6:131', from: 'vernichtet’', to: 'vernichtet' }
 - { translation: bubenheim, verse: '6:141', from: 'Früchten’', to: 'Früchten' }
 - { translation: bubenheim, verse: '6:154', from: 'hatte’', to: 'hatte' }
+- { translation: bubenheim, verse: '6:160', from: 'Und Wer', to: 'Und wer' }
 - { translation: bubenheim, verse: '7:28', from: '(vorgefunden', to: '(vor)gefunden' }
 - { translation: bubenheim, verse: '7:65', from: '„Ad', to: '’Ad' }
 - { translation: bubenheim, verse: '7:72', from: 'gläubig.“', to: 'gläubig.' }
 - { translation: bubenheim, verse: '7:81', from: 'Leute.', to: 'Leute.“' }
+- { translation: bubenheim, verse: '7:83', from: 'Frau; Sie', to: 'Frau; sie' }
+- { translation: bubenheim, verse: '7:92', from: 'bezichtigen, waren', to: 'bezichtigten, waren' }
 - { translation: bubenheim, verse: '7:105', from: 'bestrebt’', to: 'bestrebt' }
+- { translation: bubenheim, verse: '7:131', from: 'uns.“ und wenn', to: 'uns.“ Und wenn' }
 - { translation: bubenheim, verse: '7:138', from: 'lsra’ils', to: 'Isra’ils' }
 - { translation: bubenheim, verse: '7:143', from: 'nieder’', to: 'nieder' }
 - { translation: bubenheim, verse: '7:145', from: 'befiel', to: 'befiehl' }
+- { translation: bubenheim, verse: '7:146', from: 'meinen Zeichen', to: 'Meinen Zeichen' }
 - { translation: bubenheim, verse: '7:153', from: 'glauben-,', to: 'glauben -,' }
 - { translation: bubenheim, verse: '7:161', from: '„Vergebung!“', to: '‚Vergebung!‘' }
 - { translation: bubenheim, verse: '7:161', from: 'erweisen.', to: 'erweisen.“' }
+- { translation: bubenheim, verse: '7:173', from: 'Willst du', to: 'Willst Du' }
 - { translation: bubenheim, verse: '8:48', from: 'Beschützer.', to: 'Beschützer.“' }
 - { translation: bubenheim, verse: '9:24', from: 'Sippemitglieder', to: 'Sippenmitglieder' }
 - { translation: bubenheim, verse: '9:30', from: '’“Uzair', to: '„’Uzair' }
+- { translation: bubenheim, verse: '9:52', from: 'Gewiß, Wir warten', to: 'Gewiß, wir warten' }
+- { translation: bubenheim, verse: '10:18', from: '(ihm)', to: '(Ihm)' }
 - { translation: bubenheim, verse: '10:24', from: 'sie“', to: 'sie' }
+- { translation: bubenheim, verse: '10:38', from: 'ersonnen“ Sag', to: 'ersonnen“? Sag' }
 - { translation: bubenheim, verse: '10:39', from: '„Nein', to: 'Nein' }
+- { translation: bubenheim, verse: '10:61', from: 'befaßt Du', to: 'befaßt du' }
 - { translation: bubenheim, verse: '10:72', from: 'sein .', to: 'sein.' }
 - { translation: bubenheim, verse: '10:77', from: ',Ist das etwa Zauberei?', to: '‚Ist das etwa Zauberei?‘' }
 - { translation: bubenheim, verse: '10:78', from: 'gläubig werden.', to: 'gläubig werden.“' }
 - { translation: bubenheim, verse: '10:87', from: 'Müsä', to: 'Musa' }
 - { translation: bubenheim, verse: '10:88', from: 'fuhren', to: 'führen' }
 - { translation: bubenheim, verse: '10:96', from: ',gegen', to: ', gegen' }
+- { translation: bubenheim, verse: '11:13', from: 'ersonnen“ Sag', to: 'ersonnen“? Sag' }
+- { translation: bubenheim, verse: '11:15', from: 'lassen wir', to: 'lassen Wir' }
 - { translation: bubenheim, verse: '11:16', from: 'hinfallig', to: 'hinfällig' }
+- { translation: bubenheim, verse: '11:35', from: 'ersonnen“ Sag', to: 'ersonnen“? Sag' }
 - { translation: bubenheim, verse: '12:6', from: 'lshaq', to: 'Ishaq' }
+- { translation: bubenheim, verse: '12:37', from: 'habe, ich)', to: 'habe ich)' }
 - { translation: bubenheim, verse: '12:41', from: 'Gefangnis', to: 'Gefängnis' }
 - { translation: bubenheim, verse: '12:51', from: 'Wahrheil', to: 'Wahrheit' }
 - { translation: bubenheim, verse: '12:81', from: ',O unser', to: '‚O unser' }
 - { translation: bubenheim, verse: '12:82', from: 'Wahrheit’', to: 'Wahrheit‘' }
 - { translation: bubenheim, verse: '12:90', from: 'verlorenge hen', to: 'verlorengehen' }
+- { translation: bubenheim, verse: '12:90', from: 'ist -- gewiß', to: 'ist - gewiß' }
+- { translation: bubenheim, verse: '12:94', from: 'Geruch war', to: 'Geruch wahr' }
+- { translation: bubenheim, verse: '13:2', from: 'er legt', to: 'Er legt' }
 - { translation: bubenheim, verse: '13:4', from: 'Zei chen', to: 'Zeichen' }
 - { translation: bubenheim, verse: '14:7', from: ',Wenn', to: '‚Wenn' }
 - { translation: bubenheim, verse: '14:7', from: 'streng.“', to: 'streng.‘“' }
+- { translation: bubenheim, verse: '14:7', from: 'meine Strafe', to: 'Meine Strafe' }
 - { translation: bubenheim, verse: '14:39', from: 'Ismail', to: 'Isma’il' }
+- { translation: bubenheim, verse: '15:4', from: 'Und wir', to: 'Und Wir' }
 - { translation: bubenheim, verse: '15:32', from: 'lblis', to: 'Iblis' }
+- { translation: bubenheim, verse: '15:34', from: 'würdig,', to: 'würdig.' }
 - { translation: bubenheim, verse: '16:35', from: 'unsere Vater', to: 'unsere Väter' }
 - { translation: bubenheim, verse: '17:7', from: '„Wenn ihr Gutes', to: '‚Wenn ihr Gutes' }
 - { translation: bubenheim, verse: '17:7', from: 'selbst.“', to: 'selbst.‘' }
@@ -137,9 +170,12 @@
 - { translation: bubenheim, verse: '20:124', from: 'versammeln.', to: 'versammeln.“' }
 - { translation: bubenheim, verse: '21:3', from: '-sie', to: '- sie' }
 - { translation: bubenheim, verse: '21:10', from: 'liegt .', to: 'liegt.' }
+- { translation: bubenheim, verse: '21:14', from: 'O Wehe', to: 'O wehe' }
+- { translation: bubenheim, verse: '21:56', from: 'euer Herr, der Herr', to: 'euer Herr der Herr' }
 - { translation: bubenheim, verse: '21:72', from: 'lshaq', to: 'Ishaq' }
 - { translation: bubenheim, verse: '21:87', from: 'Fisch’', to: 'Fisch' }
 - { translation: bubenheim, verse: '21:96', from: 'Ma’güg', to: 'Ma’gug' }
+- { translation: bubenheim, verse: '22:4', from: 'zum Schutzherr nimmt', to: 'zum Schutzherrn nimmt' }
 - { translation: bubenheim, verse: '22:17', from: 'Säbier', to: 'Sabier' }
 - { translation: bubenheim, verse: '22:17', from: '-gewiß', to: '- gewiß' }
 - { translation: bubenheim, verse: '22:27', from: 'da herkommen', to: 'daherkommen' }
@@ -149,14 +185,18 @@
 - { translation: bubenheim, verse: '22:53', from: '-die', to: '- die' }
 - { translation: bubenheim, verse: '23:7', from: 'Übertreter-,', to: 'Übertreter -,' }
 - { translation: bubenheim, verse: '23:29', from: 'Abstieg’', to: 'Abstieg' }
+- { translation: bubenheim, verse: '23:54', from: 'gewisse Zeit', to: 'gewisse Zeit.' }
 - { translation: bubenheim, verse: '23:75', from: ',das', to: ', das' }
 - { translation: bubenheim, verse: '23:109', from: ',Unser', to: '‚Unser' }
 - { translation: bubenheim, verse: '23:109', from: 'Barmherzigen.’', to: 'Barmherzigen.‘' }
+- { translation: bubenheim, verse: '24:35', from: 'seines Lichtes', to: 'Seines Lichtes' }
 - { translation: bubenheim, verse: '24:58', from: 'Morgendäm merung', to: 'Morgendämmerung' }
 - { translation: bubenheim, verse: '25:8', from: 'ei nem', to: 'einem' }
+- { translation: bubenheim, verse: '25:19', from: 'kosten“', to: 'kosten.“' }
 - { translation: bubenheim, verse: '25:26', from: 'Allerbanner', to: 'Allerbarmer' }
 - { translation: bubenheim, verse: '25:54', from: 'verwandschaft', to: 'verwandtschaft' }
 - { translation: bubenheim, verse: '25:59', from: 'erhob’', to: 'erhob' }
+- { translation: bubenheim, verse: '25:60', from: 'nieder“ sagen', to: 'nieder“, sagen' }
 - { translation: bubenheim, verse: '25:73', from: 'niederfallen .', to: 'niederfallen.' }
 - { translation: bubenheim, verse: '25:75', from: 'Friede“', to: 'Friede' }
 - { translation: bubenheim, verse: '26:1', from: 'Im Namen Allahs, des Allerbarmers, des Barmherzigen:', to: '' }
@@ -168,6 +208,7 @@
 - { translation: bubenheim, verse: '26:147', from: 'Quellen.', to: 'Quellen,' }
 - { translation: bubenheim, verse: '26:148', from: 'In Getreidefeldern', to: 'in Getreidefeldern' }
 - { translation: bubenheim, verse: '26:157', from: 'durch .', to: 'durch.' }
+- { translation: bubenheim, verse: '26:176', from: 'bezichtigte die', to: 'bezichtigten die' }
 - { translation: bubenheim, verse: '27:16', from: 'sagte“O', to: 'sagte: „O' }
 - { translation: bubenheim, verse: '27:30', from: ',Im', to: '‚Im' }
 - { translation: bubenheim, verse: '27:31', from: 'mir’', to: 'mir‘' }
@@ -176,13 +217,19 @@
 - { translation: bubenheim, verse: '27:49', from: 'Wahrheit’', to: 'Wahrheit‘' }
 - { translation: bubenheim, verse: '28:60', from: 'gegeben geworden', to: 'gegeben worden' }
 - { translation: bubenheim, verse: '29:5', from: 'erwartet-,', to: 'erwartet -,' }
+- { translation: bubenheim, verse: '29:8', from: 'daß Du Mir', to: 'daß du Mir' }
+- { translation: bubenheim, verse: '29:34', from: 'haben,“', to: 'haben.“' }
 - { translation: bubenheim, verse: '29:46', from: 'ergeben’', to: 'ergeben' }
 - { translation: bubenheim, verse: '29:50', from: 'Allah .', to: 'Allah.' }
+- { translation: bubenheim, verse: '30:33', from: 'widerfahrt', to: 'widerfährt' }
 - { translation: bubenheim, verse: '31:16', from: 'O mein', to: '„O mein' }
 - { translation: bubenheim, verse: '33:29', from: 'berei tet', to: 'bereitet' }
+- { translation: bubenheim, verse: '33:35', from: 'Frauen für (all)', to: 'Frauen - für (all)' }
 - { translation: bubenheim, verse: '33:44', from: 'Friede !', to: 'Friede!' }
+- { translation: bubenheim, verse: '33:71', from: 'Erfolg,', to: 'Erfolg.' }
 - { translation: bubenheim, verse: '34:1', from: 'Alles)', to: '(Alles)' }
 - { translation: bubenheim, verse: '34:41', from: 'sagen:“Preis', to: 'sagen: „Preis' }
+- { translation: bubenheim, verse: '34:44', from: 'Und wir', to: 'Und Wir' }
 - { translation: bubenheim, verse: '35:18', from: 'Verwandten .', to: 'Verwandten.' }
 - { translation: bubenheim, verse: '36:82', from: ',Sei!’', to: '‚Sei!‘' }
 - { translation: bubenheim, verse: '37:6', from: 'Himmelskörpern’', to: 'Himmelskörpern' }
@@ -193,17 +240,21 @@
 - { translation: bubenheim, verse: '37:125', from: 'Bacl', to: 'Ba’l' }
 - { translation: bubenheim, verse: '37:138', from: 'nicht?’', to: 'nicht?' }
 - { translation: bubenheim, verse: '37:142', from: 'Fisch“', to: 'Fisch' }
+- { translation: bubenheim, verse: '37:158', from: 'vorgeführt werden', to: 'vorgeführt werden -' }
 - { translation: bubenheim, verse: '38:14', from: 'Al]e', to: 'Alle' }
 - { translation: bubenheim, verse: '38:19', from: 'umkehrbereit.’', to: 'umkehrbereit.' }
 - { translation: bubenheim, verse: '38:23', from: '.Vertraue es mir an’', to: '‚Vertraue es mir an‘' }
 - { translation: bubenheim, verse: '38:48', from: 'Du ’-Kifls', to: 'Du ’l-Kifls' }
 - { translation: bubenheim, verse: '38:69', from: 'Schar’', to: 'Schar' }
+- { translation: bubenheim, verse: '38:87', from: 'Weltenbewohner,', to: 'Weltenbewohner.' }
 - { translation: bubenheim, verse: '39:19', from: '-jemanden', to: '- jemanden' }
 - { translation: bubenheim, verse: '39:42', from: 'Schlafes’', to: 'Schlafes' }
 - { translation: bubenheim, verse: '39:50', from: 'zu. erwerben', to: 'zu erwerben' }
 - { translation: bubenheim, verse: '39:67', from: 'gebührt’', to: 'gebührt' }
 - { translation: bubenheim, verse: '39:68', from: 'da.stehen', to: 'da stehen' }
 - { translation: bubenheim, verse: '40:3', from: 'Anehmenden', to: 'Annehmenden' }
+- { translation: bubenheim, verse: '40:8', from: 'Nachkommen, Du', to: 'Nachkommen. Du' }
+- { translation: bubenheim, verse: '40:9', from: 'Du dich', to: 'Du Dich' }
 - { translation: bubenheim, verse: '40:28', from: ',Mein Herr ist Allah’', to: '‚Mein Herr ist Allah‘' }
 - { translation: bubenheim, verse: '40:34', from: ',Allah', to: '‚Allah' }
 - { translation: bubenheim, verse: '40:34', from: 'lassen.', to: 'lassen.‘' }
@@ -221,8 +272,12 @@
 - { translation: bubenheim, verse: '41:53', from: 'Gesichtskreis“', to: 'Gesichtskreis' }
 - { translation: bubenheim, verse: '42:23', from: 'Verwandten’', to: 'Verwandten' }
 - { translation: bubenheim, verse: '42:47', from: 'mißbilligen’', to: 'mißbilligen' }
+- { translation: bubenheim, verse: '43:33', from: 'sonst), hätten', to: 'sonst) hätten' }
 - { translation: bubenheim, verse: '43:38', from: 'Westen !', to: 'Westen!' }
+- { translation: bubenheim, verse: '43:40', from: 'recht leitet', to: 'rechtleitet' }
 - { translation: bubenheim, verse: '43:61', from: 'Gerichts)’', to: 'Gerichts)' }
+- { translation: bubenheim, verse: '43:68', from: 'meine Diener', to: 'Meine Diener' }
+- { translation: bubenheim, verse: '43:83', from: 'angedroht ist,', to: 'angedroht ist.' }
 - { translation: bubenheim, verse: '44:24', from: 'zurück’', to: 'zurück' }
 - { translation: bubenheim, verse: '44:30', from: 'lsra’ils', to: 'Isra’ils' }
 - { translation: bubenheim, verse: '45:32', from: '.Gewiß', to: '‚Gewiß' }
@@ -230,8 +285,11 @@
 - { translation: bubenheim, verse: '45:32', from: ',Wir', to: '‚Wir' }
 - { translation: bubenheim, verse: '45:32', from: 'überzeugt’', to: 'überzeugt‘' }
 - { translation: bubenheim, verse: '45:36', from: 'Weltenbewohner’', to: 'Weltenbewohner' }
+- { translation: bubenheim, verse: '46:17', from: 'dir! glaube', to: 'dir! Glaube' }
 - { translation: bubenheim, verse: '46:18', from: 'dahingegegangen', to: 'dahingegangen' }
 - { translation: bubenheim, verse: '46:21', from: 'Ad’', to: '’Ad' }
+- { translation: bubenheim, verse: '46:28', from: 'ungeheuerlich Lüge', to: 'ungeheuerliche Lüge' }
+- { translation: bubenheim, verse: '46:29', from: 'Als sie zu ihm', to: 'Als sie sich zu ihm' }
 - { translation: bubenheim, verse: '47:4', from: 'besiegen .', to: 'besiegen.' }
 - { translation: bubenheim, verse: '47:12', from: 'Aufent haltsort', to: 'Aufenthaltsort' }
 - { translation: bubenheim, verse: '47:12', from: 'Bächen’', to: 'Bächen' }
