@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
+import { formatZonedIsoDate } from '@/domain/prayer/zonedTime';
 import { useServices } from '@/services/ServicesContext';
 
 /**
@@ -17,4 +18,9 @@ export function useClockValue<Value extends string | number | boolean | null>(
     [clock, isFocused],
   );
   return useSyncExternalStore(subscribeToClock, () => deriveValue(clock.getNow()));
+}
+
+/** Returns the current ISO date in `timeZone`. */
+export function useZonedToday(timeZone: string): string {
+  return useClockValue(now => formatZonedIsoDate(now, timeZone));
 }

@@ -8,15 +8,20 @@ import { PRAYER_SETTINGS_KEY } from '@/store/prayerSettingsStore';
 
 const { t } = i18n;
 
-const REMINDER_TEXTS: ReminderTexts = {
-  formatPrayerMessage: ({ prayer, day }, time) => ({
-    title: formatTimeName(t, prayer, day),
-    body: t('reminders.prayerBody', { time }),
-  }),
-  dailyVerseMessage: { title: t('today.verse.label'), body: t('reminders.verseBody') },
-  continuationNotice: t('reminders.continuation'),
-  channelNames: { prayerTimes: t('prayer.title'), today: t('today.verse.label') },
-};
+/** The city's name tells a traveller where the time applies, and in which time zone. */
+function createReminderTexts(cityName: string | null): ReminderTexts {
+  return {
+    formatPrayerMessage: ({ prayer, day }, time) => ({
+      title: formatTimeName(t, prayer, day),
+      body: cityName
+        ? t('reminders.prayerBodyInCity', { time, cityName })
+        : t('reminders.prayerBody', { time }),
+    }),
+    dailyVerseMessage: { title: t('today.verse.label'), body: t('reminders.verseBody') },
+    continuationNotice: t('reminders.continuation'),
+    channelNames: { prayerTimes: t('prayer.title'), today: t('today.verse.label') },
+  };
+}
 
 /** Replaces the pending reminders with those that the current settings call for. */
 export async function scheduleReminders(
@@ -26,11 +31,12 @@ export async function scheduleReminders(
   // Settings that failed to load are the defaults, whose plan would cancel every reminder.
   if (!stores.persistence.getState().isLoaded(PRAYER_SETTINGS_KEY)) return;
 
+  const settings = stores.prayerSettings.getState();
   const plan = planReminders({
     now: clock.getNow(),
-    settings: stores.prayerSettings.getState(),
+    settings,
     maxCount: notifications.maxPendingCount,
-    texts: REMINDER_TEXTS,
+    texts: createReminderTexts(settings.cityName),
   });
   await notifications.applyPlan(plan);
 }

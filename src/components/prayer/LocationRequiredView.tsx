@@ -1,6 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGpsRequest } from '@/hooks/useGpsRequest';
@@ -13,8 +13,14 @@ import { Screen } from '../Screen';
 import { ScreenHeader } from '../ScreenHeader';
 import { ScrollContent } from '../ScrollContent';
 
+interface LocationRequiredViewProps {
+  title: string;
+  /** The part of the tool that needs no location. */
+  children?: ReactNode;
+}
+
 /** The whole screen for a tool that has no location yet. */
-export function LocationRequiredView({ title }: { title: string }): ReactElement {
+export function LocationRequiredView({ title, children }: LocationRequiredViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { isPending, notice, requestLocation } = useGpsRequest();
@@ -40,6 +46,7 @@ export function LocationRequiredView({ title }: { title: string }): ReactElement
             onPress={requestLocation}
           />
         </EmptyState>
+        {children}
       </ScrollContent>
     </Screen>
   );

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { getEffectiveMethod, listAvailableMethods } from '@/domain/prayer/methods';
 import { calculatePrayerDay } from '@/domain/prayer/prayerTimes';
 import type { PrayerConfig } from '@/domain/prayer/types';
-import { formatZonedIsoDate, formatZonedTime } from '@/domain/prayer/zonedTime';
-import { useClockValue } from '@/hooks/useClockValue';
+import { formatZonedTime } from '@/domain/prayer/zonedTime';
+import { useZonedToday } from '@/hooks/useClockValue';
 import { useLocationName } from '@/hooks/usePrayerConfig';
 import { useAppStore } from '@/store/StoresContext';
 import { spacing } from '@/theme';
@@ -28,7 +28,7 @@ export function MethodSheet({ config, onClose }: MethodSheetProps): ReactElement
   const { t } = useTranslation();
   const locationName = useLocationName();
   const setMethod = useAppStore('prayerSettings', state => state.setMethod);
-  const today = useClockValue(now => formatZonedIsoDate(now, config.timeZone));
+  const today = useZonedToday(config.timeZone);
   const [selectedMethod, setSelectedMethod] = useState(
     getEffectiveMethod(config.method, config.countryCode),
   );

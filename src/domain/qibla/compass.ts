@@ -10,6 +10,7 @@ const MAX_SLIGHT_TURN_DEGREES = 30;
 // Each state has separate limits for entering and leaving it, so sensor noise cannot toggle it.
 const ALIGNMENT_DEGREES = { enter: 3, leave: 7 };
 const CALIBRATION_DEVIATION = { enter: 0.25, leave: 0.18 };
+const TILTED_READING_RATIO = { enter: 0.8, leave: 0.2 };
 
 export type TurnHint = 'aligned' | 'slightlyLeft' | 'left' | 'slightlyRight' | 'right';
 
@@ -19,16 +20,15 @@ export interface CompassTarget {
   field: GeomagneticField;
 }
 
-/** Both angles are damped and continuous: they pass 360° and 0° without a jump. */
 export interface CompassState {
-  /** Degrees clockwise from true north to the device's top edge. */
+  /** Degrees clockwise from true north to the top edge. Damped, and continuous across 360°. */
   heading: number;
-  /** Degrees clockwise from the device's top edge to the target. */
-  needleAngle: number;
   turnHint: TurnHint;
   /** True for the first state of each alignment. */
   hasJustAligned: boolean;
   needsCalibration: boolean;
+  /** The damped share of readings in which the device is not level. */
+  tiltedRatio: number;
   isLevel: boolean;
 }
 
@@ -51,6 +51,19 @@ function isFieldDisturbed(strengthRatio: number, wasDisturbed: boolean): boolean
   return Math.abs(strengthRatio - 1) > tolerance;
 }
 
+function updateTilt(
+  previous: CompassState | null,
+  { isLevel }: HeadingReading,
+): Pick<CompassState, 'tiltedRatio' | 'isLevel'> {
+  const measuredRatio = isLevel ? 0 : 1;
+  if (!previous) return { tiltedRatio: measuredRatio, isLevel };
+
+  const tiltedRatio =
+    previous.tiltedRatio + (measuredRatio - previous.tiltedRatio) * SMOOTHING_FACTOR;
+  const limit = previous.isLevel ? TILTED_READING_RATIO.enter : TILTED_READING_RATIO.leave;
+  return { tiltedRatio, isLevel: tiltedRatio < limit };
+}
+
 /** Returns the state after one more reading. `previous` is null for the first one. */
 export function updateCompass(
   previous: CompassState | null,
@@ -64,10 +77,9 @@ export function updateCompass(
   const strengthRatio = reading.strengthMicrotesla / field.strengthMicrotesla;
   return {
     heading,
-    needleAngle: bearing - heading,
     turnHint,
     hasJustAligned: turnHint === 'aligned' && !wasAligned,
     needsCalibration: isFieldDisturbed(strengthRatio, previous?.needsCalibration ?? false),
-    isLevel: reading.isLevel,
+    ...updateTilt(previous, reading),
   };
 }

@@ -4,6 +4,10 @@ export const prayer = {
     setUp: 'Gebetszeiten einrichten',
     nextIn: 'Nächstes Gebet · {{locationName}}',
     timesIn: 'Gebetszeiten · {{locationName}}',
+    timesTomorrowIn: 'Gebetszeiten morgen · {{locationName}}',
+    tomorrow: '{{prayerName}} · morgen',
+    spokenTime: '{{timeName}} {{time}}',
+    spokenNextTime: '{{timeName}} {{time}}, nächstes Gebet',
     names: {
       fajr: 'Fadschr',
       sunrise: 'Sonnenaufgang',
@@ -41,6 +45,7 @@ export const prayer = {
       title: 'Monatsübersicht',
       previous: 'Vorheriger Monat',
       next: 'Nächster Monat',
+      spokenToday: 'Heute, {{date}}',
       columns: {
         fajr: 'Fad.',
         sunrise: 'Sonne',

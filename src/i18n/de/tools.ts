@@ -78,6 +78,7 @@ export const tools = {
       invalid: 'Gib eine Uhrzeit von 0:00 bis 23:59 ein.',
     },
     prayerBody: 'Die Gebetszeit beginnt um {{time}} Uhr.',
+    prayerBodyInCity: 'Die Gebetszeit beginnt in {{cityName}} um {{time}} Uhr.',
     verseBody: 'Nimm dir einen ruhigen Moment für den heutigen Vers.',
     continuation: 'Öffne Versweise, damit die Erinnerungen weitergehen.',
   },

@@ -5,6 +5,7 @@ import { LocationRequiredView } from '@/components/prayer/LocationRequiredView';
 import { usePrayerConfig } from '@/hooks/usePrayerConfig';
 
 import { CalculationSettings } from './CalculationSettings';
+import { HijriOffsetSection } from './HijriOffsetSection';
 
 export function PrayerCalculationScreen(): ReactElement {
   const { t } = useTranslation();
@@ -12,6 +13,8 @@ export function PrayerCalculationScreen(): ReactElement {
   return config ? (
     <CalculationSettings config={config} />
   ) : (
-    <LocationRequiredView title={t('calculation.title')} />
+    <LocationRequiredView title={t('calculation.title')}>
+      <HijriOffsetSection />
+    </LocationRequiredView>
   );
 }

@@ -19,7 +19,7 @@ export function ColumnHeadings(): ReactElement {
       {TIME_NAMES.map(name => (
         <View key={name} style={styles.cell}>
           <Icon icon={TIME_ICONS[name]} size={18} color="brandText" />
-          <Text variant="small" color="textTertiary">
+          <Text variant="small" color="textTertiary" numberOfLines={1} adjustsFontSizeToFit>
             {t(`prayer.month.columns.${name}`)}
           </Text>
         </View>

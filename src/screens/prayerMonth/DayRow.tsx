@@ -3,7 +3,7 @@ import { de } from 'date-fns/locale/de';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { formatWeekdayAndDate } from '@/domain/calendar/dates';
@@ -13,13 +13,13 @@ import { formatTimeName } from '@/i18n/formatTimeName';
 
 import { useStyles } from './PrayerMonthScreen.styles';
 
-interface DayRowProps {
+interface DayRowProps extends Pick<ViewProps, 'onLayout'> {
   day: PrayerDay;
   timeZone: string;
   isToday: boolean;
 }
 
-export function DayRow({ day, timeZone, isToday }: DayRowProps): ReactElement {
+export function DayRow({ day, timeZone, isToday, onLayout }: DayRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const date = parseISO(day.isoDate);
@@ -28,15 +28,24 @@ export function DayRow({ day, timeZone, isToday }: DayRowProps): ReactElement {
     time: formatZonedTime(day.times[name], timeZone),
   }));
   const spokenTimes = cells.map(({ name, time }) => `${formatTimeName(t, name, day)} ${time}`);
+  const dateLabel = formatWeekdayAndDate(date);
+  const spokenDate = isToday ? t('prayer.month.spokenToday', { date: dateLabel }) : dateLabel;
   const color = isToday ? 'brandText' : 'textPrimary';
   return (
     <View
       accessible
       role="group"
-      aria-label={`${formatWeekdayAndDate(date)}: ${spokenTimes.join(', ')}`}
+      aria-label={`${spokenDate}: ${spokenTimes.join(', ')}`}
+      onLayout={onLayout}
       style={[styles.row, day.isRamadan && styles.ramadanRow, isToday && styles.todayRow]}
     >
-      <Text variant="captionStrong" color={color} style={styles.dayCell}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.dayCell}
+      >
         {format(date, 'EEEEEE d.', { locale: de })}
       </Text>
       {cells.map(({ name, time }) => (
@@ -45,6 +54,8 @@ export function DayRow({ day, timeZone, isToday }: DayRowProps): ReactElement {
           variant={isToday ? 'captionStrong' : 'caption'}
           color={color}
           align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.cell}
         >
           {time}

@@ -15,9 +15,8 @@ import { TextButton } from '@/components/TextButton';
 import { addDaysToIsoDate } from '@/domain/prayer/epochDay';
 import { calculatePrayerDay } from '@/domain/prayer/prayerTimes';
 import { type PrayerConfig, TIME_NAMES } from '@/domain/prayer/types';
-import { formatZonedIsoDate } from '@/domain/prayer/zonedTime';
 import { useAdjacentPrayers } from '@/hooks/useAdjacentPrayers';
-import { useClockValue } from '@/hooks/useClockValue';
+import { useZonedToday } from '@/hooks/useClockValue';
 import { useReminderControls } from '@/hooks/useReminderControls';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppStore } from '@/store/StoresContext';
@@ -32,9 +31,15 @@ export function DayTimetable({ config }: { config: PrayerConfig }): ReactElement
   const hasChosenMethod = useAppStore('prayerSettings', state => state.hasChosenMethod);
   const { notice, setPrayerReminder } = useReminderControls();
   const { previous, next } = useAdjacentPrayers(config);
-  const today = useClockValue(now => formatZonedIsoDate(now, config.timeZone));
-  const [dayOffset, setDayOffset] = useState(0);
-  const day = calculatePrayerDay(config, addDaysToIsoDate(today, dayOffset));
+  const today = useZonedToday(config.timeZone);
+  // Null follows the current date past midnight, whereas a selected date stays.
+  const [selectedIsoDate, setSelectedIsoDate] = useState<string | null>(null);
+  const day = calculatePrayerDay(config, selectedIsoDate ?? today);
+
+  function moveByDays(dayCount: number): void {
+    const isoDate = addDaysToIsoDate(day.isoDate, dayCount);
+    setSelectedIsoDate(isoDate === today ? null : isoDate);
+  }
 
   return (
     <Screen hasNightHeader>
@@ -44,7 +49,7 @@ export function DayTimetable({ config }: { config: PrayerConfig }): ReactElement
         {notice && <Notice {...notice} />}
         <TimetableNotices config={config} isEstimated={day.isEstimated} />
         <ListGroup>
-          <DayPager isoDate={day.isoDate} onStep={dayCount => setDayOffset(dayOffset + dayCount)} />
+          <DayPager isoDate={day.isoDate} onStep={moveByDays} />
           {TIME_NAMES.map(name => (
             <TimeRow
               key={name}
@@ -55,8 +60,8 @@ export function DayTimetable({ config }: { config: PrayerConfig }): ReactElement
               onReminderChange={setPrayerReminder}
             />
           ))}
-          {dayOffset !== 0 && (
-            <TextButton label={t('prayer.backToToday')} onPress={() => setDayOffset(0)} />
+          {day.isoDate !== today && (
+            <TextButton label={t('prayer.backToToday')} onPress={() => setSelectedIsoDate(null)} />
           )}
         </ListGroup>
         {!hasChosenMethod && (

@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import type { PrayerEvent } from '@/domain/prayer/types';
 import { formatZonedTime } from '@/domain/prayer/zonedTime';
+import { useZonedToday } from '@/hooks/useClockValue';
 import { useLocationName } from '@/hooks/usePrayerConfig';
 import { formatTimeName } from '@/i18n/formatTimeName';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -35,6 +36,8 @@ export function PrayerTimesHeader({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const locationName = useLocationName();
+  const today = useZonedToday(timeZone);
+  const prayerName = formatTimeName(t, next.prayer, next.day);
   return (
     <NightHeader style={styles.header}>
       <HeaderBar>
@@ -59,7 +62,7 @@ export function PrayerTimesHeader({
       <View style={styles.hero}>
         <ProgressArc startTime={previous.time} endTime={next.time} />
         <Text role="heading" variant="label" color="accent">
-          {formatTimeName(t, next.prayer, next.day)}
+          {next.day.isoDate > today ? t('prayer.tomorrow', { prayerName }) : prayerName}
         </Text>
         <Text variant="display" color="onNight">
           {formatZonedTime(next.time, timeZone)}

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -34,15 +34,24 @@ export function TimeRow({
   const styles = useStyles();
   const notify = useAppStore('prayerSettings', state => state.notify);
   const textColor = isNext ? 'brandText' : 'textPrimary';
+  const timeName = formatTimeName(t, name, day);
+  const time = formatZonedTime(day.times[name], timeZone);
   return (
     <View style={[styles.row, isNext && styles.nextRow]}>
       <Icon icon={TIME_ICONS[name]} color={isNext ? 'brandText' : 'textTertiary'} />
-      <Text variant="rowTitle" color={textColor} style={styles.name}>
-        {formatTimeName(t, name, day)}
-      </Text>
-      <Text variant="title4" color={textColor}>
-        {formatZonedTime(day.times[name], timeZone)}
-      </Text>
+      <View
+        accessible
+        role="group"
+        aria-label={t(isNext ? 'prayer.spokenNextTime' : 'prayer.spokenTime', { timeName, time })}
+        style={layout.texts}
+      >
+        <Text variant="rowTitle" color={textColor} style={styles.name}>
+          {timeName}
+        </Text>
+        <Text variant="title4" color={textColor}>
+          {time}
+        </Text>
+      </View>
       <View style={styles.bell}>
         {name !== 'sunrise' && (
           <IconButton
@@ -59,3 +68,7 @@ export function TimeRow({
     </View>
   );
 }
+
+const layout = StyleSheet.create({
+  texts: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,8 +1,8 @@
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Polygon } from 'react-native-svg';
@@ -42,6 +42,11 @@ export function Compass({ coordinates, bearing }: CompassProps): ReactElement {
     ],
   }));
 
+  // VoiceOver ignores live regions, and the hint is the only guide without sight.
+  useEffect(() => {
+    if (turnHint) AccessibilityInfo.announceForAccessibility(t(`qibla.turnHints.${turnHint}`));
+  }, [t, turnHint]);
+
   return (
     <>
       <View
@@ -57,12 +62,7 @@ export function Compass({ coordinates, bearing }: CompassProps): ReactElement {
           <CompassDial bearing={bearing} isAligned={isAligned} />
         </Animated.View>
       </View>
-      <Text
-        aria-live="polite"
-        variant="title3"
-        color={isAligned ? 'successOnNight' : 'onNight'}
-        align="center"
-      >
+      <Text variant="title3" color={isAligned ? 'successOnNight' : 'onNight'} align="center">
         {t(`qibla.turnHints.${turnHint ?? 'pending'}`)}
       </Text>
       {needsCalibration && (

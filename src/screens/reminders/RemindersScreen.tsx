@@ -25,10 +25,19 @@ const DEFAULT_REMINDER_TIME = '08:00';
 
 export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): ReactElement {
   const { t } = useTranslation();
-  const { locationMode, notify, reminderTime } = useAppStore('prayerSettings', state => state);
+  const { locationMode, notify, reminderTime, setReminderTime } = useAppStore(
+    'prayerSettings',
+    state => state,
+  );
   const { notice, setPrayerReminder, setVerseReminder } = useReminderControls();
   const [isEnteringTime, setIsEnteringTime] = useState(false);
+  const [restoredTime, setRestoredTime] = useState(DEFAULT_REMINDER_TIME);
   const hasLocation = locationMode !== 'none';
+
+  function toggleVerseReminder(isOn: boolean): void {
+    if (reminderTime !== null) setRestoredTime(reminderTime);
+    void setVerseReminder(isOn ? restoredTime : null);
+  }
 
   return (
     <Screen>
@@ -64,7 +73,7 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
             icon={BookOpen}
             title={t('reminders.daily')}
             isOn={reminderTime !== null}
-            onChange={isOn => setVerseReminder(isOn ? DEFAULT_REMINDER_TIME : null)}
+            onChange={toggleVerseReminder}
           />
           {reminderTime !== null && (
             <LinkRow
@@ -88,7 +97,7 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
           defaultValue={reminderTime ?? undefined}
           keyboardType={PUNCTUATED_NUMBER_KEYBOARD}
           parseValue={parseReminderTime}
-          onSubmit={setVerseReminder}
+          onSubmit={setReminderTime}
           onClose={() => setIsEnteringTime(false)}
         />
       )}

@@ -6,7 +6,9 @@ import { Text } from '@/components/Text';
 import { type PrayerConfig, PRAYERS } from '@/domain/prayer/types';
 import { formatZonedTime } from '@/domain/prayer/zonedTime';
 import { useAdjacentPrayers } from '@/hooks/useAdjacentPrayers';
+import { useZonedToday } from '@/hooks/useClockValue';
 import { useLocationName } from '@/hooks/usePrayerConfig';
+import { formatTimeName } from '@/i18n/formatTimeName';
 
 import { useStyles } from './ToolsScreen.styles';
 
@@ -16,14 +18,15 @@ export function PrayerSummary({ config }: { config: PrayerConfig }): ReactElemen
   const styles = useStyles();
   const locationName = useLocationName();
   const { next } = useAdjacentPrayers(config);
+  const isTomorrow = next.day.isoDate > useZonedToday(config.timeZone);
   return (
     <>
       <View style={styles.titles}>
         <Text variant="label" color="accent">
-          {t('prayer.timesIn', { locationName })}
+          {t(isTomorrow ? 'prayer.timesTomorrowIn' : 'prayer.timesIn', { locationName })}
         </Text>
         <Text variant="headline" color="onNight">
-          {`${t(`prayer.names.${next.prayer}`)} ${formatZonedTime(next.time, config.timeZone)}`}
+          {`${formatTimeName(t, next.prayer, next.day)} ${formatZonedTime(next.time, config.timeZone)}`}
         </Text>
       </View>
       <View style={styles.strip}>
