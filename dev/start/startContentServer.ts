@@ -1,6 +1,8 @@
 import { type ChildProcess, spawn, type SpawnOptions, spawnSync } from 'node:child_process';
 import path from 'node:path';
 
+import { checkPort } from './checkPort';
+
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 const SERVER_MODULE = ['-m', 'versweise_server'];
@@ -16,7 +18,8 @@ function runServerCommand(command: string, stdio: SpawnOptions['stdio'] = 'inher
 }
 
 /** Prepares the dev database and starts the API. When it cannot, it says why and returns null. */
-export function startContentServer(port: number): ChildProcess | null {
+export async function startContentServer(port: number): Promise<ChildProcess | null> {
+  if (!(await checkPort(port, 'content server'))) return null;
   if (!runServerCommand('--help', 'ignore')) {
     console.error(
       `The server's Python packages are missing. Install them with:\n  ${INSTALL_COMMAND}`,
