@@ -52,4 +52,11 @@ const nodeProject = {
   testPathIgnorePatterns: PHONE_TEST_PATTERNS,
 };
 
-module.exports = { projects: [nodeProject, ...phoneProjects], testTimeout: 60_000 };
+module.exports = {
+  projects: [nodeProject, ...phoneProjects],
+  testTimeout: 60_000,
+  // The default of one worker fewer than there are cores uses only one of two.
+  maxWorkers: '100%',
+  // A worker's heap grows by about 150 MB with each test file that loads the app.
+  workerIdleMemoryLimit: '1GB',
+};

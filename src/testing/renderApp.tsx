@@ -1,17 +1,18 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createApp } from '@/createApp';
 import { createStores } from '@/store/createStores';
 
 import { createFakeServices } from './createFakeServices';
+import { advanceTime } from './deviceEvents';
 
 /** Starts the app on whatever the storage holds, optionally through a deep link. */
 export async function launchApp(services, path?) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `versweise://${path}` : null);
   const App = createApp(services);
   render(<App />);
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
 }
 
 export async function restartApp(services, path?) {
