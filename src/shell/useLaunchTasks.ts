@@ -11,12 +11,15 @@ export function useLaunchTasks(): void {
   const trackEvent = useAnalytics();
   const syncTopics = useAppStore('topics', state => state.syncTopics);
   const refreshEntitlement = useAppStore('entitlement', state => state.refreshEntitlement);
+  const synchronizeStores = useAppStore('persistence', state => state.synchronizeStores);
 
   useEffect(() => {
     void syncTopics();
     trackEvent('app_opened');
   }, [syncTopics, trackEvent]);
 
+  // Retries failed reads and writes, for example after the user has freed disk space.
+  useForegroundEffect(synchronizeStores);
   useForegroundEffect(refreshEntitlement);
   useEffect(() => billing.subscribe(refreshEntitlement), [billing, refreshEntitlement]);
 }

@@ -8,7 +8,10 @@ import { mergeCollections } from '@/domain/collection/mergeCollections';
 import { hasUniqueIds, MAX_BOOKMARK_COUNT } from '@/domain/collection/schemas';
 import type { PickedFile } from '@/services/backupFiles/BackupFileService';
 
+import { COLLECTION_KEY } from './collectionStore';
 import type { Stores } from './createStores';
+import { READING_KEY } from './readingStore';
+import { TOPIC_PROGRESS_KEY } from './topicProgressStore';
 
 export interface ImportSummary {
   addedBookmarkCount: number;
@@ -17,6 +20,12 @@ export interface ImportSummary {
 }
 
 type ImportError = BackupParseError | 'tooLarge' | 'tooManyBookmarks';
+
+/** While this is false, an export would lack stored data and an import would not be saved. */
+export function isBackupDataLoaded(stores: Stores): boolean {
+  const { isLoaded } = stores.persistence.getState();
+  return [COLLECTION_KEY, READING_KEY, TOPIC_PROGRESS_KEY].every(isLoaded);
+}
 
 export function exportBackup(stores: Stores): string {
   const { bookmarks, lists } = stores.collection.getState();

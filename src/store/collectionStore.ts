@@ -20,6 +20,8 @@ import {
 
 import type { StoreDependencies } from './persistence/persistenceStore';
 
+export const COLLECTION_KEY = 'versweise.collection';
+
 /** Actions throw on a note or list name that its schema rejects. Forms validate first. */
 interface CollectionState extends Collection {
   /** Returns the target's new or existing bookmark, or null at MAX_BOOKMARK_COUNT. */
@@ -118,6 +120,6 @@ export function createCollectionStore({
         updateList(listId, list => ({ itemIds: list.itemIds.filter(id => id !== bookmarkId) })),
     };
   });
-  persistStore(store, { key: 'versweise.collection', version: 1, schema: collectionSchema });
+  persistStore(store, { key: COLLECTION_KEY, version: 1, schema: collectionSchema });
   return store;
 }

@@ -1,7 +1,6 @@
 import { canAccess } from '@/domain/premium/entitlement';
 import { createFakeServices } from '@/testing/createFakeServices';
 import { loadStore } from '@/testing/loadStore';
-import { FakeBillingService } from '@dev/services/FakeBillingService';
 
 import { createEntitlementStore } from './entitlementStore';
 
@@ -17,9 +16,8 @@ let flushWrites;
 jest.useFakeTimers();
 
 beforeEach(async () => {
-  const deviceServices = createFakeServices('2027-01-09T12:00:00Z');
-  billing = new FakeBillingService(deviceServices.clock);
-  services = { ...deviceServices, billing };
+  services = createFakeServices('2027-01-09T12:00:00Z');
+  billing = services.billing;
   ({ store, flushWrites } = await loadStore(createEntitlementStore, services));
 });
 

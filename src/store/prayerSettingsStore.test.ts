@@ -1,7 +1,6 @@
 import { findCityNear, searchCities } from '@/content/cities';
 import { createFakeServices } from '@/testing/createFakeServices';
 import { loadStore } from '@/testing/loadStore';
-import { FakeLocationService } from '@dev/services/FakeLocationService';
 
 import { createPrayerSettingsStore } from './prayerSettingsStore';
 
@@ -24,7 +23,7 @@ async function launchStore() {
 }
 
 beforeEach(async () => {
-  services = { ...createFakeServices(), location: new FakeLocationService() };
+  services = createFakeServices();
   await launchStore();
 });
 

@@ -7,6 +7,8 @@ import type { VerseReference } from '@/domain/quran/types';
 
 import type { StoreDependencies } from './persistence/persistenceStore';
 
+export const READING_KEY = 'versweise.reading';
+
 const schema = z.object({ position: readingPositionSchema.refine(isExistingVerse).nullable() });
 
 interface ReadingState extends z.infer<typeof schema> {
@@ -33,6 +35,6 @@ export function createReadingStore({
       if (isMoreRecent && isExistingVerse(position)) set({ position });
     },
   }));
-  persistStore(store, { key: 'versweise.reading', version: 1, schema });
+  persistStore(store, { key: READING_KEY, version: 1, schema });
   return store;
 }

@@ -9,6 +9,8 @@ import {
 
 import type { StoreDependencies } from './persistence/persistenceStore';
 
+export const TOPIC_PROGRESS_KEY = 'versweise.topicProgress';
+
 const schema = z.object({ records: z.array(topicProgressSchema) });
 
 interface TopicProgressState extends z.infer<typeof schema> {
@@ -30,6 +32,6 @@ export function createTopicProgressStore({
     mergeProgress: importedRecords =>
       set({ records: mergeTopicProgress(get().records, importedRecords) }),
   }));
-  persistStore(store, { key: 'versweise.topicProgress', version: 1, schema });
+  persistStore(store, { key: TOPIC_PROGRESS_KEY, version: 1, schema });
   return store;
 }

@@ -50,6 +50,20 @@ export const common = {
       'Diese Seite ließ sich nicht anzeigen. Deine Sammlung und deine Einstellungen bleiben erhalten.',
   },
   storage: {
+    affected: 'Betroffen: {{names}}',
+    // By the second segment of the storage key.
+    names: {
+      collection: 'Sammlung',
+      reading: 'Lesestelle',
+      dayCompletions: 'abgeschlossene Tage',
+      topicProgress: 'Fortschritt in den Themen',
+      tasbih: 'Tasbih',
+      searchHistory: 'Suchverlauf',
+      settings: 'Einstellungen',
+      prayerSettings: 'Ort und Erinnerungen',
+      entitlement: 'Premium-Status',
+      topicCache: 'geladene Themen',
+    },
     readFailed: {
       title: 'Daten nicht geladen',
       message:
@@ -68,7 +82,7 @@ export const common = {
     writeFailed: {
       title: 'Nicht gespeichert',
       message:
-        'Deine letzte Änderung ließ sich nicht speichern. Vielleicht ist der Speicher voll. Schaffe Platz und versuche es erneut.',
+        'Die letzte Änderung ließ sich nicht speichern. Vielleicht ist der Speicher voll. Schaffe Platz und versuche es erneut.',
     },
   },
 } as const;

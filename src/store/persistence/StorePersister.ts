@@ -48,6 +48,11 @@ export class StorePersister<Data> {
     await this.activeWrite;
   }
 
+  /** Moves a corrupt value to its recovery key, so that the next launch does not report it again. */
+  replaceCorruptValue(): void {
+    if (this.corruptText !== null) this.handleChange();
+  }
+
   private handleChange(): void {
     this.hasUnsavedChanges = true;
     if (this.status === 'writable') void this.synchronize();

@@ -20,10 +20,10 @@ function createCounter(storedText?) {
   const clock = new FakeClockService('2027-01-09T08:41:00Z');
   const persistence = createPersistenceStore({ storage, clock });
   const store = createStore(() => ({ count: 0 }));
-  const { persistStore, synchronizeStores, dismissErrors } = persistence.getState();
+  const { persistStore, synchronizeStores, dismissError } = persistence.getState();
   persistStore(store, FORMAT);
   const getError = () => persistence.getState().errorByKey.counter ?? null;
-  return { storage, store, synchronizeStores, dismissErrors, getError };
+  return { storage, store, synchronizeStores, dismissError, getError };
 }
 
 function createDeferred() {
@@ -99,6 +99,19 @@ describe.each([
     expect(getError()).toBe('corrupt');
   });
 
+  it('moves to a recovery key when the error is dismissed', async () => {
+    const { storage, synchronizeStores, dismissError } = createCounter(corruptText);
+    await synchronizeStores();
+
+    dismissError('counter');
+    await flushPromises();
+
+    expect(Object.fromEntries(storage.values)).toEqual({
+      counter: formatStoredText(0),
+      [RECOVERY_KEY]: corruptText,
+    });
+  });
+
   it('is not overwritten when the recovery copy fails', async () => {
     const { storage, store, synchronizeStores } = createCounter(corruptText);
     await synchronizeStores();
@@ -123,11 +136,11 @@ describe('a value of a newer version', () => {
   });
 
   it('is reported again on a change after the dismissal', async () => {
-    const { store, synchronizeStores, dismissErrors, getError } = createCounter(
+    const { store, synchronizeStores, dismissError, getError } = createCounter(
       formatStoredText(3, 9),
     );
     await synchronizeStores();
-    dismissErrors();
+    dismissError('counter');
 
     store.setState({ count: 1 });
 

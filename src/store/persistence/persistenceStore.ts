@@ -13,7 +13,7 @@ interface PersistenceState {
   synchronizeStores(): Promise<void>;
   /** False while the store holds its defaults in place of a stored value that may be intact. */
   isLoaded(key: string): boolean;
-  dismissErrors(): void;
+  dismissError(key: string): void;
 }
 
 /** What every persisted store is created with. */
@@ -50,7 +50,11 @@ export function createPersistenceStore(
 
       isLoaded: key => persisters.get(key)?.isLoaded() ?? false,
 
-      dismissErrors: () => set({ errorByKey: {} }),
+      dismissError(key) {
+        const { errorByKey } = get();
+        set({ errorByKey: { ...errorByKey, [key]: null } });
+        if (errorByKey[key] === 'corrupt') persisters.get(key)?.replaceCorruptValue();
+      },
     };
   });
 }
