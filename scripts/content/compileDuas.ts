@@ -26,6 +26,7 @@ const phraseSchema = z.union(
 const recordSchema = z.strictObject({
   id: idSchema,
   title: textSchema,
+  aliases: z.array(textSchema).min(1).optional(),
   occasion: textSchema,
   sourceNote: textSchema,
   premium: z.boolean(),
@@ -55,11 +56,20 @@ export function compileDuas(verses: Verse[]): Dua[] {
     records.map(({ id, location }) => ({ location, value: id })),
   );
 
+  // quoteVerse takes a capital vowel for a consonant and would write "IAl-ḥamdu".
+  const lowerCaseVerses = verses.map(verse => ({
+    ...verse,
+    transliteration: verse.transliteration.toLowerCase(),
+  }));
+
   return records.map(({ location, ...record }) => {
     const phrases = record.phrases.map((phrase, index) => {
       if (!('verse' in phrase)) return phrase;
       const phraseLocation = `${location}, field phrases.${index}.verse`;
-      return { ...quoteVerse(verses, phrase.verse, phraseLocation), german: phrase.german };
+      return {
+        ...quoteVerse(lowerCaseVerses, phrase.verse, phraseLocation),
+        german: phrase.german,
+      };
     });
     return { ...record, ...joinPhrases(phrases), phrases };
   });

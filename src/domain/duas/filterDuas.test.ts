@@ -1,8 +1,9 @@
 import { listDuas } from '@/content/duas';
+import { de } from '@/i18n/de';
 
 import { createDuaFilter } from './filterDuas';
 
-const filterDuas = createDuaFilter(listDuas());
+const filterDuas = createDuaFilter(listDuas(), de.duas.categories);
 
 function listMatchingIds(query) {
   return filterDuas(query).map(dua => dua.id);
@@ -10,7 +11,6 @@ function listMatchingIds(query) {
 
 it.each([
   ['ETTAHIYATU', 'ettahiyyatu'],
-  ['Sübhaneke', 'subhaneke'],
   ['Pruefung', 'four-refuges'],
   ['  Brust   weite ', 'musa-ease'],
   ['rabbi ishrah', 'musa-ease'],
@@ -20,6 +20,25 @@ it.each([
   ['رب العالمين', 'fatiha'],
 ])('finds for "%s" the dua %s', (query, expectedId) => {
   expect(listMatchingIds(query)).toContain(expectedId);
+});
+
+it.each([
+  ['Qunut', 'kunut-1'],
+  ['Dua Qunut', 'kunut-1'],
+  ['Kunut Duası', 'kunut-1'],
+  ['Ettehiyyatü', 'ettahiyyatu'],
+  ['Tashahhud', 'ettahiyyatu'],
+  ['Ayatul Kursi', 'ayat-al-kursi'],
+  ['Ayetel Kürsi', 'ayat-al-kursi'],
+  ['Sübhaneke', 'subhaneke'],
+  ['Istichara', 'istikhara'],
+  ['İstihare', 'istikhara'],
+])('lists for the name "%s" the dua %s first', (query, expectedId) => {
+  expect(listMatchingIds(query)[0]).toBe(expectedId);
+});
+
+it('finds a dua by the name of its category', () => {
+  expect(listMatchingIds('Reise')).toContain('boarding');
 });
 
 it('does not match 2:201 with the digits of 20:114', () => {

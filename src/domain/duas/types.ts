@@ -27,6 +27,8 @@ export interface Dua extends DuaText {
   id: string;
   category: DuaCategory;
   title: string;
+  /** Other well-known names and spellings. Only the filter reads them. */
+  aliases?: string[];
   occasion: string;
   sourceNote: string;
   premium: boolean;

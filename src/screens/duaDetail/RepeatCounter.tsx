@@ -5,13 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { useServices } from '@/services/ServicesContext';
 
 import { styles } from './DuaDetailScreen.styles';
 
 export function RepeatCounter({ repeatCount }: { repeatCount: number }): ReactElement {
   const { t } = useTranslation();
+  const { haptics } = useServices();
   const [spokenCount, setSpokenCount] = useState(0);
   const isComplete = spokenCount === repeatCount;
+
+  function incrementCount(): void {
+    if (isComplete) return;
+    setSpokenCount(spokenCount + 1);
+    if (spokenCount + 1 === repeatCount) void haptics.playVibration();
+  }
+
   return (
     <View aria-live="polite" style={styles.counter}>
       <Button
@@ -21,7 +30,7 @@ export function RepeatCounter({ repeatCount }: { repeatCount: number }): ReactEl
           spokenCount,
           repeatCount,
         })}
-        onPress={() => setSpokenCount(count => Math.min(count + 1, repeatCount))}
+        onPress={incrementCount}
       />
     </View>
   );

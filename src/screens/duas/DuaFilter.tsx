@@ -15,7 +15,9 @@ import { DuaCard } from './DuaCard';
 /** A text filter over the duas of all categories. */
 export function DuaFilter(): ReactElement {
   const { t } = useTranslation();
-  const [filterDuas] = useState(() => createDuaFilter(listDuas()));
+  const [filterDuas] = useState(() =>
+    createDuaFilter(listDuas(), t('duas.categories', { returnObjects: true })),
+  );
   const [query, setQuery] = useState('');
   return (
     <>

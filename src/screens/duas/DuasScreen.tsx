@@ -1,7 +1,9 @@
+import { useFocusEffect } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
 import { IconButton } from '@/components/IconButton';
@@ -17,6 +19,18 @@ export function DuasScreen(): ReactElement {
   const { t } = useTranslation();
   const [category, setCategory] = useState<DuaCategory>('morning');
   const [isFiltering, setIsFiltering] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isFiltering) return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setIsFiltering(false);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isFiltering]),
+  );
+
   return (
     <Screen>
       <TabHeader
