@@ -2,6 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import Library from 'lucide-react-native/icons/library';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,6 +25,14 @@ export function TodayHeader({ date }: { date: string }): ReactElement {
   const navigation = useAppNavigation();
   const hijriDateLabel = useHijriDateLabel(date);
   const config = usePrayerConfig();
+  const cityButton = (
+    <BadgeButton
+      tone="accent"
+      icon={MapPin}
+      label={t('location.chooseCity')}
+      onPress={() => navigation.navigate('CitySearch')}
+    />
+  );
   return (
     <NightHeader style={styles.header}>
       <HeaderBar>
@@ -44,7 +53,10 @@ export function TodayHeader({ date }: { date: string }): ReactElement {
       </HeaderBar>
       <View style={styles.nextPrayer}>
         {config ? (
-          <NextPrayer config={config} />
+          // Intl throws on a stored time zone that the device does not know, on every launch.
+          <ErrorBoundary fallback={cityButton} resetKeys={[config.timeZone]}>
+            <NextPrayer config={config} />
+          </ErrorBoundary>
         ) : (
           <BadgeButton
             tone="accent"

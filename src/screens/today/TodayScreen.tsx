@@ -8,8 +8,10 @@ import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { getDailyHadith, getDailyVerse } from '@/content/calendar';
 import { getVerse } from '@/content/quran';
-import { formatIsoDate, formatWeekdayAndDate } from '@/domain/calendar/dates';
+import { formatWeekdayAndDate } from '@/domain/calendar/dates';
+import { formatZonedIsoDate } from '@/domain/prayer/zonedTime';
 import { useClockValue } from '@/hooks/useClockValue';
+import { useServices } from '@/services/ServicesContext';
 
 import { DailyVerseCard } from './DailyVerseCard';
 import { DayCompletion } from './DayCompletion';
@@ -18,7 +20,9 @@ import { TodayHeader } from './TodayHeader';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
-  const today = useClockValue(formatIsoDate);
+  const { clock } = useServices();
+  // Hermes caches the offset of `Date`, so only `Intl` follows a change of time zone.
+  const today = useClockValue(now => formatZonedIsoDate(now, clock.getTimeZone()));
   const dailyVerse = getDailyVerse(today);
   const hadith = getDailyHadith(today);
 
