@@ -24,6 +24,11 @@ export function ListNameForm({ list, onSubmit }: ListNameFormProps): ReactElemen
   const [name, setName] = useState(list?.name ?? '');
   const [error, setError] = useState<string>();
 
+  function changeName(text: string): void {
+    setName(text);
+    setError(undefined);
+  }
+
   function submitName(): void {
     const otherLists = lists.filter(({ id }) => id !== list?.id);
     if (!listNameSchema.safeParse(name).success) {
@@ -43,7 +48,7 @@ export function ListNameForm({ list, onSubmit }: ListNameFormProps): ReactElemen
         defaultValue={list?.name}
         error={error}
         enterKeyHint="done"
-        onChangeText={setName}
+        onChangeText={changeName}
         onSubmitEditing={submitName}
       />
       <Button label={t(list ? 'common.save' : 'lists.create')} onPress={submitName} />

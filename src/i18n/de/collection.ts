@@ -78,6 +78,7 @@ export const collection = {
       'Sicherung eingelesen. Neu sind {{addedBookmarkCount, number}} Lesezeichen und 1 Liste.',
     imported_other:
       'Sicherung eingelesen. Neu sind {{addedBookmarkCount, number}} Lesezeichen und {{count}} Listen.',
+    importedNothingNew: 'Sicherung eingelesen. Sie enthält keine neuen Lesezeichen oder Listen.',
     skippedNotes_one:
       'Eine Notiz blieb in der Datei, weil sie zusammen mit deiner vorhandenen zu lang wäre.',
     skippedNotes_other:
@@ -91,6 +92,8 @@ export const collection = {
       tooManyBookmarks:
         'Mit dieser Sicherung hättest du mehr als 2.000 Lesezeichen. Es wurde nichts geändert.',
       readFailed: 'Die Datei ließ sich nicht lesen. Wähle eine Sicherung von Versweise.',
+      notLoaded:
+        'Deine Daten sind gerade nicht vollständig geladen. Starte Versweise neu oder aktualisiere die App.',
       exportFailed: 'Die Sicherung ließ sich nicht erstellen. Vielleicht ist der Speicher voll.',
     },
   },

@@ -18,7 +18,7 @@ import { useBackupActions } from './useBackupActions';
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();
-  const { notice, exportFile, importFile } = useBackupActions();
+  const { notice, isPending, exportFile, importFile } = useBackupActions();
   return (
     <Screen>
       <ScreenHeader title={t('backup.title')} />
@@ -28,11 +28,17 @@ export function BackupScreen(): ReactElement {
       <Footer>
         <View style={styles.actions}>
           {notice && <Notice {...notice} />}
-          <Button icon={Share2} label={t('backup.export')} onPress={exportFile} />
+          <Button
+            icon={Share2}
+            label={t('backup.export')}
+            disabled={isPending}
+            onPress={exportFile}
+          />
           <Button
             icon={Download}
             label={t('backup.import')}
             variant="secondary"
+            disabled={isPending}
             onPress={importFile}
           />
         </View>

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { findDua } from '@/content/duas';
 import { formatVerseLabel, getVerse, isExistingVerse } from '@/content/quran';
+import { listBundledTopics } from '@/content/topics';
 import type { Bookmark } from '@/domain/collection/schemas';
 import { parseVerseKey } from '@/domain/quran/verseReference';
 import { getGermanText } from '@/domain/quran/verseText';
-import { useTopics } from '@/hooks/useTopics';
+import { listCurrentTopics } from '@/domain/topics/topicCache';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useAppStore } from '@/store/StoresContext';
 
@@ -18,7 +19,7 @@ interface BookmarkSummary {
 /** Describes a bookmark's target. Returns null when the target no longer exists. */
 export function useBookmarkSummary({ kind, targetId }: Bookmark): BookmarkSummary | null {
   const { t } = useTranslation();
-  const topics = useTopics();
+  const topicCache = useAppStore('topics', state => state.cache);
   const navigation = useAppNavigation();
   const translation = useAppStore('settings', state => state.translation);
 
@@ -43,6 +44,8 @@ export function useBookmarkSummary({ kind, targetId }: Bookmark): BookmarkSummar
   }
 
   function summarizeTopic(): BookmarkSummary | null {
+    // Includes later weeks, so that a clock that is set back marks no topic as removed.
+    const topics = listCurrentTopics(listBundledTopics(), topicCache);
     const topic = topics.find(({ id }) => id === targetId);
     if (!topic) return null;
     return {
