@@ -1,9 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Footer } from '@/components/Footer';
@@ -13,6 +13,7 @@ import { Text } from '@/components/Text';
 import { getElementAt } from '@/domain/getElementAt';
 import { useAppStore } from '@/store/StoresContext';
 
+import { SwipeArea } from '../topicPlayer/SwipeArea';
 import { LocationActions } from './LocationActions';
 import { OnboardingArtwork } from './OnboardingArtwork';
 import { useStyles } from './OnboardingScreen.styles';
@@ -30,21 +31,36 @@ export function OnboardingScreen(): ReactElement {
   const [panelIndex, setPanelIndex] = useState(0);
   const panel = getElementAt(PANELS, panelIndex);
 
+  useEffect(() => {
+    if (panelIndex === 0) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setPanelIndex(panelIndex - 1);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [panelIndex]);
+
+  function showAdjacentPanel(step: number): void {
+    if (PANELS[panelIndex + step]) setPanelIndex(panelIndex + step);
+  }
+
   return (
     <Screen hasNightHeader>
-      <ScrollContent header={<OnboardingArtwork icon={panel.icon} />}>
-        <View aria-live="polite" style={styles.texts}>
-          <Text variant="label" color="brandText" align="center">
-            {t(`onboarding.${panel.name}.label`)}
-          </Text>
-          <Text role="heading" variant="title1" align="center">
-            {t(`onboarding.${panel.name}.title`)}
-          </Text>
-          <Text color="textSecondary" align="center">
-            {t(`onboarding.${panel.name}.message`)}
-          </Text>
-        </View>
-      </ScrollContent>
+      <SwipeArea onSwipe={showAdjacentPanel}>
+        <ScrollContent header={<OnboardingArtwork icon={panel.icon} />}>
+          <View aria-live="polite" style={styles.texts}>
+            <Text variant="label" color="brandText" align="center">
+              {t(`onboarding.${panel.name}.label`)}
+            </Text>
+            <Text role="heading" variant="title1" align="center">
+              {t(`onboarding.${panel.name}.title`)}
+            </Text>
+            <Text color="textSecondary" align="center">
+              {t(`onboarding.${panel.name}.message`)}
+            </Text>
+          </View>
+        </ScrollContent>
+      </SwipeArea>
       <Footer>
         <View
           accessible
@@ -59,7 +75,7 @@ export function OnboardingScreen(): ReactElement {
         {panel.name === 'location' ? (
           <LocationActions onComplete={() => updateSettings({ hasCompletedOnboarding: true })} />
         ) : (
-          <Button label={t('common.continue')} onPress={() => setPanelIndex(panelIndex + 1)} />
+          <Button label={t('common.continue')} onPress={() => showAdjacentPanel(1)} />
         )}
       </Footer>
     </Screen>
