@@ -1,4 +1,6 @@
-import { type ChildProcess, spawn, type SpawnOptions, spawnSync } from 'node:child_process';
+import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { checkPort } from './checkPort';
@@ -9,27 +11,29 @@ const SERVER_MODULE = ['-m', 'versweise_server'];
 const INSTALL_COMMAND =
   'python3 -m venv server/.venv && server/.venv/bin/pip install -r server/requirements.lock';
 
-function runServerCommand(command: string, stdio: SpawnOptions['stdio'] = 'inherit'): boolean {
-  const { status } = spawnSync(PYTHON_PATH, [...SERVER_MODULE, command], {
-    cwd: SERVER_DIRECTORY,
-    stdio,
-  });
-  return status === 0;
+/** Asynchronous, because tsx handles Ctrl-C only while the event loop runs. */
+async function runServerCommand(
+  command: string,
+  stdio: StdioOptions = 'inherit',
+): Promise<boolean> {
+  const child = spawn(PYTHON_PATH, [...SERVER_MODULE, command], { cwd: SERVER_DIRECTORY, stdio });
+  const [exitCode] = await once(child, 'exit');
+  return exitCode === 0;
 }
 
 /** Prepares the dev database and starts the API. When it cannot, it says why and returns null. */
 export async function startContentServer(port: number): Promise<ChildProcess | null> {
   if (!(await checkPort(port, 'content server'))) return null;
-  if (!runServerCommand('--help', 'ignore')) {
+  if (!existsSync(PYTHON_PATH) || !(await runServerCommand('--help', 'ignore'))) {
     console.error(
       `The server's Python packages are missing. Install them with:\n  ${INSTALL_COMMAND}`,
     );
     return null;
   }
   // Each command prints its own error. After a failed import, the server has the previous content.
-  if (!runServerCommand('prepare-database')) return null;
-  runServerCommand('import-corpus');
-  runServerCommand('import-topics');
+  if (!(await runServerCommand('prepare-database'))) return null;
+  await runServerCommand('import-corpus');
+  await runServerCommand('import-topics');
 
   // A phone connects over the local network, and the browser preview from another port.
   return spawn(
