@@ -13,6 +13,8 @@ test('an imported topic appears in the open Discover tab', async ({ contentServe
   const socketCreation = page.waitForEvent('websocket');
   await openApp(page, { path: 'topics', now: TIME_IN_TOPIC_WEEK, apiUrl: contentServer.apiUrl });
   await socketCreation;
+  // Once the initial requests have finished, only a live update can deliver the topic.
+  await page.waitForLoadState('networkidle');
 
   contentServer.runCommand('import-topics', TOPIC_PATH);
 
