@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatVerseLabel, getVerse } from '@/content/quran';
-import { isWordInRange, splitArabicWords } from '@/domain/quran/arabicWords';
+import { isWordInRange } from '@/domain/quran/arabicWords';
 import type { WordRangeReference } from '@/domain/quran/types';
 import { formatStandaloneVerse } from '@/domain/quran/verseText';
 import { useGermanText } from '@/hooks/useGermanText';
 import { useAppStore } from '@/store/StoresContext';
-import { createThemedStyles, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
-import { ArabicText } from '../ArabicText';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { VerseChip } from './VerseChip';
+import { VerseWords } from './VerseWords';
 
 interface VerseQuoteProps {
   /** Its word range, if any, is highlighted. */
@@ -27,21 +27,17 @@ export function VerseQuote({
   showsTranslation = true,
   linksToReader = true,
 }: VerseQuoteProps): ReactElement {
-  const styles = useStyles();
   const fontSize = useAppStore('settings', state => state.fontSize);
   const verse = getVerse(reference);
   const germanText = useGermanText(verse);
   return (
     <Card variant="verse" style={styles.card}>
-      <ArabicText size={fontSize} align="center">
-        {splitArabicWords(verse).flatMap(({ position, text, leadingSign, trailingSign }) => [
-          position === 1 ? leadingSign : ' ',
-          <NativeText key={position} style={isWordInRange(position, reference) && styles.highlight}>
-            {text}
-          </NativeText>,
-          trailingSign,
-        ])}
-      </ArabicText>
+      <VerseWords
+        verse={verse}
+        size={fontSize}
+        align="center"
+        isHighlighted={position => isWordInRange(position, reference)}
+      />
       {showsTranslation && (
         <View style={styles.translation}>
           <Text variant="bodyStrong" align="center">
@@ -60,12 +56,7 @@ export function VerseQuote({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
-  highlight: {
-    color: colors.brandText,
-    backgroundColor: colors.brandSurface,
-    borderRadius: spacing.sm,
-  },
   translation: { alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
-}));
+});
