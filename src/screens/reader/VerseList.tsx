@@ -4,11 +4,11 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { listVerses } from '@/content/quran';
 import type { Surah, Verse } from '@/domain/quran/types';
-import { useAppStore } from '@/store/StoresContext';
 
 import type { ReaderSheet, SelectedWord } from './sheets/readerSheet';
 import { SurahBanner } from './SurahBanner';
 import { SurahFooter } from './SurahFooter';
+import { useReadingPosition } from './useReadingPosition';
 import { VerseRow } from './VerseRow';
 
 /** A verse counts as being read when it is wholly visible or fills a fifth of the list. */
@@ -30,20 +30,16 @@ export function VerseList({
   onOpenSheet,
 }: VerseListProps): ReactElement {
   const listRef = useRef<FlashListRef<Verse>>(null);
-  const setPosition = useAppStore('reading', state => state.setPosition);
+  const savePosition = useReadingPosition({ surah: surah.number, ayah: targetAyah });
   const uncoveredHeight = useSafeAreaFrame().height * UNCOVERED_HEIGHT_RATIO;
   // How far the list has to scroll to show the tapped word above the word sheet.
   const coveredDistance = Math.max(0, (selectedWord?.tapPageY ?? 0) - uncoveredHeight);
   const startsAtBanner = targetAyah === 1;
 
-  useEffect(() => {
-    setPosition({ surah: surah.number, ayah: targetAyah });
-  }, [setPosition, surah.number, targetAyah]);
-
-  function savePosition({ viewableItems }: { viewableItems: ViewToken<Verse>[] }): void {
+  function saveVisibleVerse({ viewableItems }: { viewableItems: ViewToken<Verse>[] }): void {
     // One of a surah's last verses cannot scroll to the top, and is still the one being read.
     const token = viewableItems.find(({ item }) => item.ayah === targetAyah) ?? viewableItems[0];
-    if (token) setPosition(token.item);
+    if (token) savePosition(token.item);
   }
 
   useEffect(() => {
@@ -61,9 +57,12 @@ export function VerseList({
       data={listVerses(surah.number)}
       keyExtractor={verse => String(verse.ayah)}
       initialScrollIndex={startsAtBanner ? undefined : targetAyah - 1}
+      // FlashList estimates heights per type. With one type, measuring the target row changes the
+      // estimate of every row above it, and the list first renders unrelated verses.
+      getItemType={verse => (verse.ayah < targetAyah ? 'beforeTarget' : 'fromTarget')}
       contentContainerStyle={{ paddingBottom: coveredDistance }}
       viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={savePosition}
+      onViewableItemsChanged={saveVisibleVerse}
       renderItem={({ item: verse }) => (
         <VerseRow
           verse={verse}
