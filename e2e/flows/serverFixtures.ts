@@ -1,9 +1,10 @@
 /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
-import { execFileSync, spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 
 import { test as baseTest } from '@playwright/test';
 
@@ -36,8 +37,8 @@ export const test = baseTest.extend({
     });
     const { apiUrl, databaseUrl } = await readServerUrls(serverProcess);
 
-    function runCommand(...commandArguments) {
-      execFileSync(PYTHON_PATH, ['-m', 'versweise_server', ...commandArguments], {
+    async function runCommand(...commandArguments) {
+      await promisify(execFile)(PYTHON_PATH, ['-m', 'versweise_server', ...commandArguments], {
         env: { ...serverEnvironment, DATABASE_URL: databaseUrl },
       });
     }

@@ -12,11 +12,12 @@ const TIME_IN_TOPIC_WEEK = '2025-01-09T12:00:00+01:00';
 test('an imported topic appears in the open Discover tab', async ({ contentServer, page }) => {
   const socketCreation = page.waitForEvent('websocket');
   await openApp(page, { path: 'topics', now: TIME_IN_TOPIC_WEEK, apiUrl: contentServer.apiUrl });
-  await socketCreation;
-  // Once the initial requests have finished, only a live update can deliver the topic.
-  await page.waitForLoadState('networkidle');
+  const socket = await socketCreation;
+  const socketMessages = [];
+  socket.on('framereceived', ({ payload }) => socketMessages.push(JSON.parse(payload)));
 
-  contentServer.runCommand('import-topics', TOPIC_PATH);
+  await contentServer.runCommand('import-topics', TOPIC_PATH);
 
   await expect(page.getByRole('button', { name: 'Frisch importiertes Thema' })).toBeVisible();
+  expect(socketMessages).toContainEqual({ type: 'topicsChanged' });
 });
