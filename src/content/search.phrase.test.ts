@@ -34,12 +34,30 @@ describe('transliteration', () => {
     expect(listMatches(query, 'transliteration')[0]).toEqual({ key, wordIndexes });
   });
 
-  it.each(['Wasser', 'meine Mutter ist gestorben', 'Fahrradständer'])(
-    'does not take the German "%s" for one',
-    query => {
-      expect(listMatches(query, 'transliteration')).toEqual([]);
-    },
-  );
+  it.each([
+    ['a whole word', 'sabr', '2:45'],
+    ['a word with Turkish vowels', 'cennet', '2:265'],
+    ['a word without its feminine ending', 'hikma', '2:129'],
+    ['the beginning of a word', 'mustak', '2:142'],
+    ['the opening of a verse', 'ihdinas', '1:6'],
+  ])('finds %s whose spelling could be German', (_, query, key) => {
+    expect(listMatches(query, 'transliteration').map(match => match.key)).toContain(key);
+  });
+
+  it.each([
+    'Wasser',
+    'meine Mutter ist gestorben',
+    'Fahrradständer',
+    'Musik',
+    'Bibel',
+    'Film',
+    'Bier',
+    'Tattoo',
+    'Charakter',
+    'Kamera',
+  ])('does not take the German "%s" for one', query => {
+    expect(listMatches(query, 'transliteration')).toEqual([]);
+  });
 });
 
 describe('Arabic', () => {

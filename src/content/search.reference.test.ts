@@ -22,6 +22,7 @@ it.each([
   'Vers 255 Sure 2',
   '255. Vers der 2. Sure',
   'S2V255',
+  'Sure zwei Vers zweihundertfünfundfünfzig',
   'Bakara 255',
   'al baqarah 255',
   'baqara255',
@@ -48,6 +49,10 @@ it.each([
   ['Sura 38', '38:1'],
   ['Yasin 36', '36:36'],
   ['Sure 36 Yasin', '36:1'],
+  ['Sure zwei Vers fünf', '2:5'],
+  ['der dritte Vers der zwanzigsten Sure', '20:3'],
+  ['Baqara Vers zwoelf', '2:12'],
+  ['erster Vers von Yasin', '36:1'],
 ])('resolves "%s" to %s', (query, expected) => {
   expect(listReferenceKeys(query)).toEqual([expected]);
 });
@@ -56,6 +61,9 @@ it.each([
   ['الانفطار', 82],
   ['الإنفطار', 82],
   ['Sure 18', 18],
+  ['erste Sure', 1],
+  ['die siebte Sure', 7],
+  ['Sure einhundertundzwölf', 112],
   ['Kevser', 108],
   ['Junus', 10],
 ])('resolves "%s" to the whole surah %i', (query, surah) => {
@@ -78,6 +86,7 @@ it.each([
   ['2:68-70', ['2:68', '2:69', '2:70']],
   ['2:68 – 2:70', ['2:68', '2:69', '2:70']],
   ['Kehf 1 bis 2', ['18:1', '18:2']],
+  ['Sure eins Vers sechs bis sieben', ['1:6', '1:7']],
   ['17,23f.', ['17:23', '17:24']],
   ['112,3 ff.', ['112:3', '112:4']],
   ['1:6-20', ['1:6', '1:7']],
@@ -125,9 +134,17 @@ it.each([
   ]);
 });
 
-it.each(['Allah', 'noch', 'Thron', '40 Tage', 'Vers 5', 'sieben Verse', 'bismillah'])(
-  'does not take "%s" for a reference',
-  query => {
-    expect(listReferenceKeys(query)).toEqual([]);
-  },
-);
+it.each([
+  'Allah',
+  'noch',
+  'Thron',
+  '40 Tage',
+  'Vers 5',
+  '5. Vers',
+  'fünfter Vers',
+  'sieben Verse',
+  'sieben Himmel',
+  'bismillah',
+])('does not take "%s" for a reference', query => {
+  expect(listReferenceKeys(query)).toEqual([]);
+});

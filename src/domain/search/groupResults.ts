@@ -1,19 +1,16 @@
 import type { Translation, VerseReference } from '../quran/types';
-import { formatVerseKey } from '../quran/verseReference';
-import { MAX_RESULT_COUNT, type SearchResult, type VerseResult } from './types';
+import { getResultKey } from './runSearch';
+import {
+  type ListedResult,
+  MAX_RESULT_COUNT,
+  type RelatedResult,
+  type SearchResult,
+} from './types';
 
-/** The places that local results leave free while results by meaning can still arrive. */
+/** The part of MAX_RESULT_COUNT that local results leave to results by meaning. */
 const RESERVED_MEANING_COUNT = 10;
 
-/** A verse that suits the query without containing it. */
-interface RelatedResult extends Omit<VerseResult, 'matchType'> {
-  matchType: 'situation' | 'meaning';
-}
-
-export type ListedVerseResult = VerseResult | RelatedResult;
-export type ListedResult = SearchResult | RelatedResult;
-
-export interface ResultGroup {
+interface ResultGroup {
   name: 'direct' | 'situation' | 'text' | 'meaning';
   results: ListedResult[];
 }
@@ -21,17 +18,13 @@ export interface ResultGroup {
 interface ResultSources {
   localResults: SearchResult[];
   situationVerses: VerseReference[];
-  /** Empty while the request is pending. Null when there is no request or it has failed. */
-  meaningVerses: VerseReference[] | null;
+  meaningVerses: VerseReference[];
+  isMeaningPending: boolean;
   translation: Translation;
 }
 
 export function isDirectMatch({ matchType }: SearchResult): boolean {
   return matchType === 'reference' || matchType === 'root';
-}
-
-export function getResultKey(result: ListedResult): string {
-  return result.matchType === 'root' ? result.root.letters : formatVerseKey(result.reference);
 }
 
 /**
@@ -42,6 +35,7 @@ export function groupResults({
   localResults,
   situationVerses,
   meaningVerses,
+  isMeaningPending,
   translation,
 }: ResultSources): ResultGroup[] {
   const listedKeys = new Set<string>();
@@ -68,7 +62,8 @@ export function groupResults({
     }));
   }
 
-  const maxLocalCount = MAX_RESULT_COUNT - (meaningVerses ? RESERVED_MEANING_COUNT : 0);
+  const needsReserve = isMeaningPending || meaningVerses.length > 0;
+  const maxLocalCount = MAX_RESULT_COUNT - (needsReserve ? RESERVED_MEANING_COUNT : 0);
   const textResults = localResults.filter(result => !isDirectMatch(result));
   const groups: ResultGroup[] = [
     { name: 'direct', results: takeResults(localResults.filter(isDirectMatch), maxLocalCount) },
@@ -79,7 +74,7 @@ export function groupResults({
     { name: 'text', results: takeResults(textResults, maxLocalCount) },
     {
       name: 'meaning',
-      results: takeResults(createResults(meaningVerses ?? [], 'meaning'), MAX_RESULT_COUNT),
+      results: takeResults(createResults(meaningVerses, 'meaning'), MAX_RESULT_COUNT),
     },
   ];
   return groups.filter(group => group.results.length > 0);

@@ -13,7 +13,13 @@ import type { NameIndex } from './reference/types';
 import { searchRoots } from './root/searchRoots';
 import { searchTransliteration } from './transliteration/searchTransliteration';
 import type { TransliterationIndex } from './transliteration/types';
-import { MAX_RESULT_COUNT, type SearchOutcome, type SearchResult, type TextMatch } from './types';
+import {
+  type ListedResult,
+  MAX_RESULT_COUNT,
+  type SearchOutcome,
+  type SearchResult,
+  type TextMatch,
+} from './types';
 import { getVerseReference } from './verseIndex';
 
 /** Each loader is called only when a query needs its data. */
@@ -27,7 +33,7 @@ interface SearchData {
 }
 
 /** Unique among the results of one outcome. */
-export function getResultKey(result: SearchResult): string {
+export function getResultKey(result: ListedResult): string {
   return result.matchType === 'root' ? result.root.letters : formatVerseKey(result.reference);
 }
 

@@ -29,6 +29,13 @@ interface RootResult {
 
 export type SearchResult = VerseResult | RootResult;
 
+/** A verse that suits the query without containing it. */
+export interface RelatedResult extends Omit<VerseResult, 'matchType'> {
+  matchType: 'situation' | 'meaning';
+}
+
+export type ListedResult = SearchResult | RelatedResult;
+
 export type SearchOutcome =
   | { status: 'complete'; results: SearchResult[] }
   | { status: 'tooShort' | 'tooLong' }

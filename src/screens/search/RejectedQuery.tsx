@@ -36,7 +36,8 @@ export function RejectedQuery({
           />
         );
       case 'verseOutOfRange': {
-        const { nameTransliterated: surahName, verseCount } = getSurah(outcome.surah);
+        const surahName = getSurah(outcome.surah).nameTransliterated;
+        const [, verseCount] = outcome.validRange;
         return (
           <EmptyState
             icon={BookX}

@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { formatVerseLabel, getSurah } from '@/content/quran';
 import { separateRootLetters, transliterateRoot } from '@/domain/lexicon/rootLetters';
-import type { ListedResult } from '@/domain/search/groupResults';
+import type { ListedResult } from '@/domain/search/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 
 import { useStyles } from './SearchScreen.styles';

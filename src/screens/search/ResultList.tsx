@@ -10,7 +10,8 @@ import { Notice } from '@/components/Notice';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Text } from '@/components/Text';
 import type { QueryAssessment } from '@/domain/care/types';
-import { getResultKey, groupResults, isDirectMatch } from '@/domain/search/groupResults';
+import { groupResults, isDirectMatch } from '@/domain/search/groupResults';
+import { getResultKey } from '@/domain/search/runSearch';
 import type { SearchResult } from '@/domain/search/types';
 import { useAppStore } from '@/store/StoresContext';
 import { useColors } from '@/theme';
@@ -44,6 +45,7 @@ export function ResultList({
     localResults,
     situationVerses: situation?.verses ?? [],
     meaningVerses,
+    isMeaningPending: isPending,
     translation,
   });
 

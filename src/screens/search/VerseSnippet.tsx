@@ -5,12 +5,12 @@ import { Text as NativeText } from 'react-native';
 import { ArabicText } from '@/components/ArabicText';
 import { Text } from '@/components/Text';
 import { getSnippet } from '@/content/search';
-import type { ListedVerseResult } from '@/domain/search/groupResults';
+import type { RelatedResult, VerseResult } from '@/domain/search/types';
 import { useAppStore } from '@/store/StoresContext';
 
 import { useStyles } from './SearchScreen.styles';
 
-export function VerseSnippet({ result }: { result: ListedVerseResult }): ReactElement {
+export function VerseSnippet({ result }: { result: VerseResult | RelatedResult }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const translation = useAppStore('settings', state => state.translation);

@@ -32,12 +32,12 @@ export function useLocalSearch(input: string): LocalSearch {
   if (showsCrisisSupport !== wasCrisis) setWasCrisis(showsCrisisSupport);
 
   function recordQuery(): void {
-    const hasValidLength = outcome.status !== 'tooShort' && outcome.status !== 'tooLong';
-    if (!hasValidLength || assessment.isPossibleCrisisPrefix) return;
-    addEntry(
-      query,
-      outcome.status === 'complete' ? (outcome.results[0]?.matchType ?? 'keyword') : 'reference',
-    );
+    if (showsCrisisSupport || outcome.status === 'tooShort' || outcome.status === 'tooLong') return;
+    const matchType =
+      outcome.status === 'complete' ? (outcome.results[0]?.matchType ?? 'keyword') : 'reference';
+    // A root ends in a single letter, which can also be the beginning of a crisis word.
+    if (assessment.isPossibleCrisisPrefix && matchType !== 'root') return;
+    addEntry(query, matchType);
     trackEvent('search_submitted');
   }
 

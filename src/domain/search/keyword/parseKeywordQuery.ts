@@ -1,3 +1,4 @@
+import { spellNumber } from '../numberWords';
 import { MIN_QUERY_LENGTH } from '../types';
 import { joinPaddedWords, listFoldedWords } from './germanWords';
 import { createQueryTerm, type QueryTerm } from './queryTerm';
@@ -11,14 +12,6 @@ const STOP_WORDS = new Set(
   ),
 );
 
-/** The translations spell out every number. */
-// prettier-ignore
-const NUMERALS: Record<number, string> = {
-  2: 'zwei', 3: 'drei', 4: 'vier', 5: 'fünf', 6: 'sechs', 7: 'sieben', 8: 'acht', 9: 'neun',
-  10: 'zehn', 11: 'elf', 12: 'zwölf', 19: 'neunzehn', 20: 'zwanzig', 30: 'dreißig', 40: 'vierzig',
-  50: 'fünfzig', 60: 'sechzig', 70: 'siebzig', 80: 'achtzig', 100: 'hundert', 1000: 'tausend',
-};
-
 export interface KeywordQuery {
   terms: QueryTerm[];
   /** All words in order, without a final space because the last may be incomplete. */
@@ -27,7 +20,8 @@ export interface KeywordQuery {
 
 /** Returns null if no verse can match. */
 export function parseKeywordQuery(queryText: string, index: KeywordIndex): KeywordQuery | null {
-  const text = queryText.replace(/\b\d+\b/g, digits => NUMERALS[Number(digits)] ?? digits);
+  // The translations spell out every number.
+  const text = queryText.replace(/\b\d+\b/g, digits => spellNumber(Number(digits)) ?? digits);
   const words = listFoldedWords(text);
   if (words.join('').length < MIN_QUERY_LENGTH) return null;
 

@@ -23,13 +23,17 @@ export function findOccurrences(key: string, index: PhraseIndex): Occurrence[] {
   });
 }
 
+export function countInnerWordEnds({ index, start, end }: Occurrence): number {
+  // The previous word can end after the first letter, which both words share.
+  return countBoundaries(index, start + 2, end, 'wordEnd');
+}
+
 /** Puts whole words first, and among them those that are spaced like `query`. */
 export function rankOccurrences(occurrences: Occurrence[], query: string): Occurrence[] {
   const spaceCount = query.split(' ').length - 1;
   const wholeWords = occurrences.filter(occurrence => occurrence.isWholeWord);
   const equallySpaced = wholeWords.filter(
-    // The previous word can end after the first letter, which both words share.
-    ({ index, start, end }) => countBoundaries(index, start + 2, end, 'wordEnd') === spaceCount,
+    occurrence => countInnerWordEnds(occurrence) === spaceCount,
   );
   return [...new Set([...equallySpaced, ...wholeWords, ...occurrences])];
 }

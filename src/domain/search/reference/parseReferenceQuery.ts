@@ -1,8 +1,8 @@
 import { normalizeDigits } from '../../text/parseInteger';
 import { type Token, tokenizeReference } from './tokenizeReference';
 
-/** What remains of "Vers 5 der 2. Sure" or "S. 2, V. 5", neither of which has a name. */
-const NON_NAME = /^(der|die|the|s)$/;
+/** What remains of "der 5. Vers der 2. Sure" or "S. 2, V. 5", neither of which has a name. */
+const NON_NAME = /^( ?(de[mnr]|die|the))+$|^s$/;
 /** Excludes "40 Tage" and the chat spelling "fat7". */
 const NAME_BEFORE_NUMBER = /^\D+[ ,،.:;/(-]\d/;
 /** Identifies a verse whatever words surround it. */
@@ -17,7 +17,7 @@ export interface ReferenceQuery {
   ayahTo: number | null;
   isNumberBeforeName: boolean;
   hasVerseLabel: boolean;
-  /** True for "Vers 5", which lacks a surah. */
+  /** True for "Vers 5" and "5. Vers", which lack a surah. */
   isVerseOnly: boolean;
   /** True with a label such as "Sure", or with a separate number after the name. */
   isExplicit: boolean;
@@ -60,6 +60,7 @@ export function parseReferenceQuery(query: string): ReferenceQuery {
   const name = VERSE_KEY.test(query) ? '' : words.join(' ').replace(NON_NAME, '');
   const { numbers, ayahTo } = parseNumbers(tokens, name !== '');
 
+  const hasSurahLabel = types.includes('surahLabel');
   const hasVerseLabel = types.includes('verseLabel');
   const isVerseFirst = hasVerseLabel && types.indexOf('verseLabel') < types.indexOf('surahLabel');
   return {
@@ -68,9 +69,9 @@ export function parseReferenceQuery(query: string): ReferenceQuery {
     ayahTo,
     isNumberBeforeName: types.indexOf('number') < types.indexOf('word'),
     hasVerseLabel,
-    isVerseOnly: types[0] === 'verseLabel' && numbers.length < 2,
+    isVerseOnly: hasVerseLabel && !hasSurahLabel && numbers.length < 2,
     isExplicit:
-      types.includes('surahLabel') ||
+      hasSurahLabel ||
       (hasVerseLabel && numbers.length > 0) ||
       NAME_BEFORE_NUMBER.test(normalizeDigits(query)),
   };

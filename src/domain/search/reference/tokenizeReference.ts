@@ -1,4 +1,5 @@
 import { normalizeDigits } from '../../text/parseInteger';
+import { parseCardinal, parseOrdinal } from '../numberWords';
 
 /** A digit before letters is a chat letter ("a3raf"), unless a label follows ("2v3", "23f"). */
 const TOKEN = /(?:[\p{L}\p{M}]|[235679](?=[a-z])(?!v|ay|ff?\b|bis))+|\d+|[\p{Pd}−+&]/gu;
@@ -39,13 +40,27 @@ export interface Token {
   text: string;
 }
 
+function isLabel({ type }: Token): boolean {
+  return type === 'surahLabel' || type === 'verseLabel';
+}
+
+/** A cardinal counts after a label and an ordinal before one, which excludes "sieben Verse". */
+function convertNumberWord(token: Token, index: number, tokens: Token[]): Token {
+  const isAfterLabel = tokens.slice(0, index).some(isLabel);
+  const isBeforeLabel = tokens.slice(index + 1, index + 2).some(isLabel);
+  const cardinal = isAfterLabel ? parseCardinal(token.text) : null;
+  const value = cardinal ?? (isBeforeLabel ? parseOrdinal(token.text) : null);
+  return value === null ? token : { type: 'number', text: String(value) };
+}
+
 export function tokenizeReference(query: string): Token[] {
   const unmarkedQuery = query.replace(APOSTROPHES_AND_VOWEL_SIGNS, '').normalize('NFKC');
   // The lower case of the Turkish İ keeps a combining dot.
   const texts =
     normalizeDigits(unmarkedQuery).replaceAll('İ', 'i').toLowerCase().match(TOKEN) ?? [];
-  return texts.map(text => ({
+  const tokens: Token[] = texts.map(text => ({
     text,
     type: TOKEN_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'word',
   }));
+  return tokens.map(convertNumberWord);
 }

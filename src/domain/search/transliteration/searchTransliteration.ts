@@ -2,6 +2,7 @@ import { findOccurrences, rankOccurrences } from '../phrase/findOccurrences';
 import { listVerseMatches } from '../phrase/listVerseMatches';
 import type { Occurrence } from '../phrase/types';
 import type { TextMatch } from '../types';
+import { isAmbiguousWord, isPlausibleOccurrence } from './ambiguousWord';
 import { findApproximateOccurrences } from './findApproximateOccurrences';
 import { listQueryKeys } from './listQueryKeys';
 import { coarsenPhoneticKey } from './phoneticKey';
@@ -10,6 +11,12 @@ import type { TransliterationIndex } from './types';
 const MIN_KEY_LENGTH = 3;
 /** German letter sequences and numbers. */
 const NON_TRANSLITERATION = /ä|pf|ung\b|\b\d\d+\b/i;
+/** Everyday words with the sounds of an Arabic word, such as "Kamera" and "qamara". */
+// prettier-ignore
+const GERMAN_HOMOPHONES = new Set([
+  'abel', 'amt', 'baby', 'eva', 'fair', 'fan', 'feder', 'hose', 'humor', 'jemen', 'kamera',
+  'kanaan', 'kater', 'mama', 'mode', 'oma', 'omen', 'safari', 'salami', 'tabak', 'tomate',
+]);
 /** Silent inside a verse ("qāla llāhu"). Without it, a short key would match unrelated words. */
 const ARTICLE_VOWEL = /^a(?=.{8})/;
 /** The next word of the verse can absorb it: "qawlan min" sounds as "qawlam min". */
@@ -33,6 +40,11 @@ function findBestOccurrences(query: string, index: TransliterationIndex): Occurr
 }
 
 export function searchTransliteration(query: string, index: TransliterationIndex): TextMatch[] {
-  if (NON_TRANSLITERATION.test(query)) return [];
-  return listVerseMatches(findBestOccurrences(query, index), 'transliteration');
+  if (NON_TRANSLITERATION.test(query) || GERMAN_HOMOPHONES.has(query.toLowerCase())) return [];
+
+  const isAmbiguous = isAmbiguousWord(query);
+  const occurrences = findBestOccurrences(query, index).filter(
+    occurrence => !isAmbiguous || isPlausibleOccurrence(query, occurrence, index),
+  );
+  return listVerseMatches(occurrences, 'transliteration');
 }
