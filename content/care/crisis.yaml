@@ -306,7 +306,7 @@ exceptions:
 
 openings:
   - <i>|^ <want>|werde|wollte mich $
-  - <want>|werde|wollte mich um|er|auf|tot $
+  - <want>|werde|wollte|^ mich um|er|auf|tot $
   - bring|bringe mich $
   - <want> mir etwas|was $
   - <want> mir etwas|was an $

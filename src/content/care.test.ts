@@ -113,6 +113,8 @@ describe('a possible crisis prefix', () => {
     'ich will mich',
     'ich will mich um',
     'ich will mich umbr',
+    'mich um',
+    'mich töt',
     'ich möchte ste',
     'ich will mir das Le',
     'ich will mir das Leben',

@@ -1,8 +1,8 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { listCrisisVerses } from '@/content/care';
 import { formatVerseKey } from '@/domain/quran/verseReference';
@@ -24,10 +24,16 @@ export function CrisisSupport(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { openUrl } = useSharing();
+
+  // The screen reader's focus stays in the search field, and iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${t('crisis.heading')}. ${t('crisis.message')}`);
+  }, [t]);
+
   return (
     <ScrollContent>
       <ListGroup>
-        <View aria-live="polite" style={styles.notice}>
+        <View style={styles.notice}>
           <View style={styles.heading}>
             <Icon icon={HeartHandshake} size={24} color="brandText" />
             <Text role="heading" variant="title3" color="brandText" style={styles.title}>
