@@ -14,6 +14,7 @@ export const discover = {
   },
   topic: {
     position: 'Karte {{position}} von {{cardCount}}',
+    previousCard: 'Vorherige Karte',
     cardTypes: {
       text: 'Hintergrund',
       word: 'Im Wortlaut',
@@ -24,6 +25,7 @@ export const discover = {
     openRoot: 'Alle Stellen',
     correct: 'Genau.',
     incorrect: 'Nicht ganz.',
+    correctAnswer: 'Richtig',
     yourAnswer: 'Deine Wahl',
     sources: 'Quellen dieses Themas: {{sourceNames}}',
     save: 'In Sammlung speichern',

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/Text';
@@ -17,15 +17,16 @@ interface QuizFeedbackProps {
 export function QuizFeedback({ isCorrect, explanation }: QuizFeedbackProps): ReactElement {
   const { t } = useTranslation();
   const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_RATIO;
+  const verdict = t(isCorrect ? 'topic.correct' : 'topic.incorrect');
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${verdict} ${explanation ?? ''}`);
+  }, [verdict, explanation]);
+
   return (
-    <ScrollView
-      aria-live="polite"
-      tabIndex={0}
-      style={{ maxHeight }}
-      contentContainerStyle={styles.feedback}
-    >
+    <ScrollView tabIndex={0} style={{ maxHeight }} contentContainerStyle={styles.feedback}>
       <Text variant="title3" color={isCorrect ? 'brandText' : 'accentText'}>
-        {t(isCorrect ? 'topic.correct' : 'topic.incorrect')}
+        {verdict}
       </Text>
       {explanation !== undefined && <Text color="textSecondary">{explanation}</Text>}
     </ScrollView>

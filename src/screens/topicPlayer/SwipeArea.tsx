@@ -19,8 +19,9 @@ export function SwipeArea({ children, onSwipe }: SwipeAreaProps): ReactElement {
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_DISTANCE) onSwipe(translationX < 0 ? 1 : -1);
+    .onEnd(({ translationX }, isCompleted) => {
+      if (!isCompleted || Math.abs(translationX) < SWIPE_DISTANCE) return;
+      onSwipe(translationX < 0 ? 1 : -1);
     });
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
 import { Text } from '@/components/Text';
@@ -16,7 +16,7 @@ import { useAppStore } from '@/store/StoresContext';
 
 import { CardContent } from './cards/CardContent';
 import { QuizOptions } from './cards/QuizOptions';
-import { LastCardActions } from './LastCardActions';
+import { PlayerButtons } from './PlayerButtons';
 import { PlayerFooter } from './PlayerFooter';
 import { PlayerHeader } from './PlayerHeader';
 import { SwipeArea } from './SwipeArea';
@@ -36,6 +36,10 @@ export function TopicPlayer({ topic }: { topic: Topic }): ReactElement {
     const nextProgress = moveToCard(progress, cardIndex + step);
     if (nextProgress.completed && !progress.completed) trackEvent('topic_completed');
     saveProgress(nextProgress);
+    // The screen reader's focus stays on the pressed button while the card changes.
+    AccessibilityInfo.announceForAccessibility(
+      t('topic.position', { position: nextProgress.lastCard + 1, cardCount: topic.cards.length }),
+    );
   }
 
   function finishTopic(): void {
@@ -64,11 +68,7 @@ export function TopicPlayer({ topic }: { topic: Topic }): ReactElement {
         </Animated.View>
       </SwipeArea>
       <PlayerFooter card={card} answerIndex={answerIndex}>
-        {cardIndex === topic.cards.length - 1 ? (
-          <LastCardActions topicId={topic.id} onFinish={finishTopic} />
-        ) : (
-          <Button label={t('common.continue')} onPress={() => moveByStep(1)} />
-        )}
+        <PlayerButtons progress={progress} onStep={moveByStep} onFinish={finishTopic} />
       </PlayerFooter>
     </Screen>
   );

@@ -21,13 +21,15 @@ export function QuizOptions({ card, answerIndex, onAnswer }: QuizOptionsProps): 
     <View role="radiogroup" aria-label={card.body} style={styles.options}>
       {card.options.map((option, index) => {
         const isCorrect = index === card.correctIndex;
+        const isMarked = answerIndex !== undefined && isCorrect;
         return (
           <OptionCard
             key={index}
             label={option}
-            isSelected={answerIndex !== undefined && isCorrect}
+            isSelected={isMarked}
             onPress={() => onAnswer(index)}
           >
+            {isMarked && <Badge tone="brand" label={t('topic.correctAnswer')} />}
             {index === answerIndex && !isCorrect && (
               <Badge tone="gold" label={t('topic.yourAnswer')} />
             )}
