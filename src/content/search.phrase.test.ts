@@ -17,6 +17,10 @@ describe('transliteration', () => {
     expect(keys).toEqual(['1:1', '11:41', '27:30']);
   });
 
+  it('ranks a verse that opens with the typed article first', () => {
+    expect(listMatches('elhamdülillah', 'transliteration')[0].key).toBe('1:2');
+  });
+
   it.each([
     ['German', 'idha dschaa nasrullah', '110:1', [0, 1, 2, 3]],
     ['Turkish', 'inna ataynakel kevser', '108:1', [0, 1, 2]],

@@ -11,7 +11,7 @@ import {
 import type { TransliterationIndex } from '@/domain/search/transliteration/types';
 
 import { buildPhraseIndex, combinePrefixes } from './buildPhraseIndex';
-import { pronounceInIsolation, pronounceInSequence, type Word } from './pronounceWord';
+import { pronounceInIsolation, type Word } from './pronounceWord';
 
 /** A conjunction, a preposition or the vocative, and the article, which can be assimilated. */
 const PREFIXES = combinePrefixes([
@@ -28,10 +28,7 @@ function listWords(verse: Verse): Word[] {
   }));
 }
 
-function buildIndex(
-  verses: Verse[],
-  createKey: (word: Word, wordIndex: number) => string,
-): PhraseIndex {
+function buildIndex(verses: Verse[], createKey: (word: Word) => string): PhraseIndex {
   return buildPhraseIndex(
     verses.map(verse => listWords(verse).map(createKey)),
     PREFIXES,
@@ -41,8 +38,8 @@ function buildIndex(
 
 export function buildTransliterationIndex(verses: Verse[]): TransliterationIndex {
   const isolated = buildIndex(verses, word => createPhoneticKey(pronounceInIsolation(word)));
-  const recited = buildIndex(verses, (word, wordIndex) =>
-    coarsenPhoneticKey(createPhoneticKey(pronounceInSequence(word, wordIndex))),
+  const recited = buildIndex(verses, word =>
+    coarsenPhoneticKey(createPhoneticKey(word.transliteration)),
   );
   const offsetsByTrigram: Record<string, number[]> = {};
   for (const { letters, offset } of listConsonantTrigrams(recited.text)) {

@@ -25,9 +25,10 @@ const FINAL_N = /(?<=.{6})n$/;
 function findBestOccurrences(query: string, index: TransliterationIndex): Occurrence[] {
   const keys = listQueryKeys(query).filter(key => key.length >= MIN_KEY_LENGTH);
   const coarseKeys = [...new Set(keys.map(coarsenPhoneticKey))];
+  const recitedKeys = new Set(coarseKeys.flatMap(key => [key, key.replace(ARTICLE_VOWEL, '')]));
   const exactOccurrences = [
     ...keys.flatMap(key => findOccurrences(key, index.isolated)),
-    ...coarseKeys.flatMap(key => findOccurrences(key.replace(ARTICLE_VOWEL, ''), index.recited)),
+    ...[...recitedKeys].flatMap(key => findOccurrences(key, index.recited)),
   ];
   if (exactOccurrences.length > 0) return rankOccurrences(exactOccurrences, query);
 
