@@ -27,7 +27,8 @@ module.exports = defineConfig([
   globalIgnores([
     'android',
     'ios',
-    'build', 'dev/dist',
+    'build',
+    'dev/dist',
     'server',
     '**/.expo',
     'src/content/generated',

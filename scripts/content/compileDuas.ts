@@ -56,18 +56,12 @@ export function compileDuas(verses: Verse[]): Dua[] {
     records.map(({ id, location }) => ({ location, value: id })),
   );
 
-  // quoteVerse takes a capital vowel for a consonant and would write "IAl-ḥamdu".
-  const lowerCaseVerses = verses.map(verse => ({
-    ...verse,
-    transliteration: verse.transliteration.toLowerCase(),
-  }));
-
   return records.map(({ location, ...record }) => {
     const phrases = record.phrases.map((phrase, index) => {
       if (!('verse' in phrase)) return phrase;
       const phraseLocation = `${location}, field phrases.${index}.verse`;
       return {
-        ...quoteVerse(lowerCaseVerses, phrase.verse, phraseLocation),
+        ...quoteVerse(verses, phrase.verse, phraseLocation),
         german: phrase.german,
       };
     });

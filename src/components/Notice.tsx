@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radii, spacing, useColors } from '@/theme';
 
 import { Icon } from './Icon';
@@ -27,8 +28,9 @@ export interface NoticeProps {
 export function Notice({ message, tone = 'info', icon = Info, action }: NoticeProps): ReactElement {
   const colors = useColors();
   const { background, emphasis, text } = TONE_COLORS[tone];
+  useAnnouncement(message);
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={emphasis} />
       <View style={styles.content}>
         <Text color={text}>{message}</Text>

@@ -64,7 +64,7 @@ it.each(['kunut-1', 'kunut-2'])('labels %s as traditional wording', duaId => {
 
 it.each([
   ['arabic', /^[\u0600-\u06FF ]+$/],
-  ['transliteration', /^[abdf-nq-uwyzāīūḍḥṣṭẓ‘’ ,·-]+$/iu],
+  ['transliteration', /^[abdf-nq-uwyzāēīūḍḥṣṭẓ‘’ ,·-]+$/iu],
 ])('uses only the characters of its scheme in %s', (field, pattern) => {
   expect(listMatchingIds(dua => !pattern.test(dua[field]))).toEqual([]);
 });

@@ -1,17 +1,16 @@
 import { useMemo } from 'react';
 
 import { listBundledTopics } from '@/content/topics';
-import { formatIsoWeek } from '@/domain/calendar/dates';
 import type { Topic } from '@/domain/topics/topic';
 import { listCurrentTopics } from '@/domain/topics/topicCache';
 import { useAppStore } from '@/store/StoresContext';
 
-import { useClockValue } from './useClockValue';
+import { useCurrentWeek } from './useCurrentDate';
 
 /** Returns the bundled and cached topics up to the current week, the newest first. */
 export function useTopics(): Topic[] {
   const cache = useAppStore('topics', state => state.cache);
-  const currentWeek = useClockValue(formatIsoWeek);
+  const currentWeek = useCurrentWeek();
   return useMemo(
     () =>
       listCurrentTopics(listBundledTopics(), cache).filter(

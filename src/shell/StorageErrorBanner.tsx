@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/store/StoresContext';
 import { createThemedStyles, spacing } from '@/theme';
 
@@ -18,9 +19,7 @@ export function StorageErrorBanner(): ReactElement | null {
   );
   const error = Object.values(errorByKey).find(Boolean);
 
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(t(`storage.${error}.title`));
-  }, [error, t]);
+  useAnnouncement(error && t(`storage.${error}.title`));
 
   if (!error) return null;
 

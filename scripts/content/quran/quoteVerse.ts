@@ -26,7 +26,7 @@ export function quoteVerse(
         `for the ${arabicWords.length} words of ${formatVerseKey(verse)}`,
     );
   }
-  const transliteratedWords = verse.transliteration.split(' ');
+  const transliteratedWords = verse.transliteration.toLowerCase().split(' ');
   return {
     arabic: arabicWords.slice(wordFrom - 1, wordTo).join(' '),
     transliteration: joinTransliteratedWords(transliteratedWords.slice(wordFrom - 1, wordTo)),

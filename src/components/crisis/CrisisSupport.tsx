@@ -1,11 +1,12 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Phone from 'lucide-react-native/icons/phone';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { listCrisisVerses } from '@/content/care';
 import { formatVerseKey } from '@/domain/quran/verseReference';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSharing } from '@/hooks/useSharing';
 import { createThemedStyles, spacing } from '@/theme';
 
@@ -25,10 +26,7 @@ export function CrisisSupport(): ReactElement {
   const styles = useStyles();
   const { openUrl } = useSharing();
 
-  // The screen reader's focus stays in the search field, and iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${t('crisis.heading')}. ${t('crisis.message')}`);
-  }, [t]);
+  useAnnouncement(`${t('crisis.heading')}. ${t('crisis.message')}`);
 
   return (
     <ScrollContent>

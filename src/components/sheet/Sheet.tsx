@@ -13,10 +13,11 @@ import {
   useRef,
   useState,
 } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { MAX_CONTENT_WIDTH, spacing } from '@/theme';
 
 import { Text } from '../Text';
@@ -68,13 +69,7 @@ export function Sheet({
     return () => addOpenSheets(-1);
   }, [addOpenSheets]);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useHardwareBack(onClose);
 
   useEffect(() => {
     if (!isScreenFocused) closeSheet();

@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ComponentRef, type ReactElement, use, useEffect, useRef } from 'react';
 import { type TextInputProps, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing, useColors } from '@/theme';
 
 import { useFieldStyles } from '../field.styles';
@@ -30,6 +31,7 @@ export function SheetTextField({
   const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
   const hasSheetSettled = use(SheetSettledContext);
 
+  useAnnouncement(error);
   useEffect(() => {
     if (hasSheetSettled) inputRef.current?.focus();
   }, [hasSheetSettled]);

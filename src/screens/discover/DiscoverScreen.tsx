@@ -10,9 +10,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
-import { formatIsoWeek } from '@/domain/calendar/dates';
 import { TOPIC_CATEGORIES } from '@/domain/topics/topic';
-import { useClockValue } from '@/hooks/useClockValue';
+import { useCurrentWeek } from '@/hooks/useCurrentDate';
 import { useTopics } from '@/hooks/useTopics';
 import { useAppStore } from '@/store/StoresContext';
 
@@ -26,7 +25,7 @@ export function DiscoverScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const topics = useTopics();
-  const currentWeek = useClockValue(formatIsoWeek);
+  const currentWeek = useCurrentWeek();
   const isOffline = useAppStore('topics', state => state.isOffline);
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   useLiveTopicSync();

@@ -1,15 +1,14 @@
-import { useFocusEffect } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import { ChipRow } from '@/components/ChipRow';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import { DUA_CATEGORIES, type DuaCategory } from '@/domain/duas/types';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 import { CategoryDuaList } from './CategoryDuaList';
 import { CATEGORY_ICONS } from './categoryIcons';
@@ -20,16 +19,7 @@ export function DuasScreen(): ReactElement {
   const [category, setCategory] = useState<DuaCategory>('morning');
   const [isFiltering, setIsFiltering] = useState(false);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isFiltering) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIsFiltering(false);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isFiltering]),
-  );
+  useHardwareBack(() => setIsFiltering(false), isFiltering);
 
   return (
     <Screen>

@@ -1,19 +1,20 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Footer } from '@/components/Footer';
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
+import { SwipeArea } from '@/components/SwipeArea';
 import { Text } from '@/components/Text';
 import { getElementAt } from '@/domain/getElementAt';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useAppStore } from '@/store/StoresContext';
 
-import { SwipeArea } from '../topicPlayer/SwipeArea';
 import { LocationActions } from './LocationActions';
 import { OnboardingArtwork } from './OnboardingArtwork';
 import { useStyles } from './OnboardingScreen.styles';
@@ -31,14 +32,7 @@ export function OnboardingScreen(): ReactElement {
   const [panelIndex, setPanelIndex] = useState(0);
   const panel = getElementAt(PANELS, panelIndex);
 
-  useEffect(() => {
-    if (panelIndex === 0) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setPanelIndex(panelIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [panelIndex]);
+  useHardwareBack(() => showAdjacentPanel(-1), panelIndex > 0);
 
   function showAdjacentPanel(step: number): void {
     if (PANELS[panelIndex + step]) setPanelIndex(panelIndex + step);

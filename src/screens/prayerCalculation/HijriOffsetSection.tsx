@@ -7,9 +7,8 @@ import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { Stepper } from '@/components/Stepper';
 import { Text } from '@/components/Text';
-import { formatIsoDate } from '@/domain/calendar/dates';
 import { MAX_HIJRI_OFFSET_DAYS } from '@/domain/prayer/prayerSettings';
-import { useClockValue } from '@/hooks/useClockValue';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 import { useHijriDateLabel } from '@/hooks/useHijriDateLabel';
 import { useAppStore } from '@/store/StoresContext';
 
@@ -19,7 +18,7 @@ import { formatSignedNumber } from './formatSignedNumber';
 export function HijriOffsetSection(): ReactElement {
   const { t } = useTranslation();
   const { hijriOffsetDays, setHijriOffsetDays } = useAppStore('prayerSettings', state => state);
-  const hijriDateLabel = useHijriDateLabel(useClockValue(formatIsoDate));
+  const hijriDateLabel = useHijriDateLabel(useCurrentDate());
   return (
     <>
       <SectionLabel>{t('calculation.hijri.section')}</SectionLabel>

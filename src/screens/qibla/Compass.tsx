@@ -1,8 +1,8 @@
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Polygon } from 'react-native-svg';
@@ -11,6 +11,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { Coordinates } from '@/domain/location/types';
 import { READING_INTERVAL_MS } from '@/domain/qibla/compass';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing, useColors } from '@/theme';
 
 import { COMPASS_VIEW_BOX, CompassDial } from './CompassDial';
@@ -42,10 +43,7 @@ export function Compass({ coordinates, bearing }: CompassProps): ReactElement {
     ],
   }));
 
-  // VoiceOver ignores live regions, and the hint is the only guide without sight.
-  useEffect(() => {
-    if (turnHint) AccessibilityInfo.announceForAccessibility(t(`qibla.turnHints.${turnHint}`));
-  }, [t, turnHint]);
+  useAnnouncement(turnHint && t(`qibla.turnHints.${turnHint}`));
 
   return (
     <>

@@ -9,9 +9,7 @@ import { ScrollContent } from '@/components/ScrollContent';
 import { getDailyHadith, getDailyVerse } from '@/content/calendar';
 import { getVerse } from '@/content/quran';
 import { formatWeekdayAndDate } from '@/domain/calendar/dates';
-import { formatZonedIsoDate } from '@/domain/prayer/zonedTime';
-import { useClockValue } from '@/hooks/useClockValue';
-import { useServices } from '@/services/ServicesContext';
+import { useCurrentDate } from '@/hooks/useCurrentDate';
 
 import { DailyVerseCard } from './DailyVerseCard';
 import { DayCompletion } from './DayCompletion';
@@ -20,9 +18,7 @@ import { TodayHeader } from './TodayHeader';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useServices();
-  // Hermes caches the offset of `Date`, so only `Intl` follows a change of time zone.
-  const today = useClockValue(now => formatZonedIsoDate(now, clock.getTimeZone()));
+  const today = useCurrentDate();
   const dailyVerse = getDailyVerse(today);
   const hadith = getDailyHadith(today);
 

@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { styles } from './TopicPlayerScreen.styles';
 
@@ -19,9 +20,7 @@ export function QuizFeedback({ isCorrect, explanation }: QuizFeedbackProps): Rea
   const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_RATIO;
   const verdict = t(isCorrect ? 'topic.correct' : 'topic.incorrect');
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${verdict} ${explanation ?? ''}`);
-  }, [verdict, explanation]);
+  useAnnouncement(`${verdict} ${explanation ?? ''}`);
 
   return (
     <ScrollView tabIndex={0} style={{ maxHeight }} contentContainerStyle={styles.feedback}>

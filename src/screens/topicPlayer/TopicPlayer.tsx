@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Screen } from '@/components/Screen';
 import { ScrollContent } from '@/components/ScrollContent';
+import { SwipeArea } from '@/components/SwipeArea';
 import { Text } from '@/components/Text';
 import { getElementAt } from '@/domain/getElementAt';
 import type { Topic } from '@/domain/topics/topic';
@@ -19,7 +20,6 @@ import { QuizOptions } from './cards/QuizOptions';
 import { PlayerButtons } from './PlayerButtons';
 import { PlayerFooter } from './PlayerFooter';
 import { PlayerHeader } from './PlayerHeader';
-import { SwipeArea } from './SwipeArea';
 import { styles } from './TopicPlayerScreen.styles';
 
 export function TopicPlayer({ topic }: { topic: Topic }): ReactElement {

@@ -2,8 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { styles } from './TopicPlayerScreen.styles';
-
 const ACTIVATION_DISTANCE = 20;
 const SWIPE_DISTANCE = 60;
 
@@ -25,7 +23,7 @@ export function SwipeArea({ children, onSwipe }: SwipeAreaProps): ReactElement {
     });
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.grow}>
+      <View collapsable={false} style={{ flex: 1 }}>
         {children}
       </View>
     </GestureDetector>
