@@ -7,7 +7,7 @@ import { Linking } from 'react-native';
 import { createFakeServices } from '@/testing/createFakeServices';
 import { advanceTime } from '@/testing/deviceEvents';
 import { pressButton } from '@/testing/interactions';
-import { queryVerseButton } from '@/testing/reader';
+import { queryVerseButton, renderReader } from '@/testing/reader';
 import { launchApp, renderApp } from '@/testing/renderApp';
 
 const GENERATED_DIRECTORY = path.resolve(__dirname, '../content/generated');
@@ -81,7 +81,7 @@ describe('a valid link', () => {
     ['quran/26/100', 100],
     ['quran/112', 1],
   ])('moves an open Reader to %s', async (linkPath, expectedAyah) => {
-    await renderApp({ path: 'quran/26/200' });
+    await renderReader('26/200');
 
     await receiveLink(linkPath);
 

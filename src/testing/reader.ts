@@ -3,14 +3,22 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime } from './deviceEvents';
 import { renderApp } from './renderApp';
 
-/** The row height that setup.ts gives FlashList. */
-const ROW_HEIGHT = 100;
+/** A typical verse. With the 100 points of setup.ts, FlashList renders three times as many rows. */
+const ROW_HEIGHT = 270;
 /** FlashList reports a row once it has been visible for this long. */
 const MINIMUM_VIEW_TIME_MS = 250;
 /** The Uthmani text orders a shadda and a vowel sign differently than a keyboard does. */
 const ARABIC_MATCH_OPTIONS = { normalizer: text => text.normalize() };
 
+const listLayout = jest.requireMock('@shopify/flash-list/dist/recyclerview/utils/measureLayout');
+let rowLayoutSpy;
+
+afterEach(() => rowLayoutSpy?.mockRestore());
+
 export async function renderReader(versePath, settings = {}) {
+  rowLayoutSpy = jest
+    .spyOn(listLayout, 'measureItemLayout')
+    .mockReturnValue({ x: 0, y: 0, width: 390, height: ROW_HEIGHT });
   return renderApp({
     path: `quran/${versePath}`,
     prepareStores: stores => stores.settings.getState().updateSettings(settings),

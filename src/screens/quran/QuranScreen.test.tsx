@@ -71,7 +71,7 @@ describe('"Weiterlesen"', () => {
 
   it('keeps an opened last verse, which cannot scroll to the top', async () => {
     const services = await renderReader('114/6');
-    await scrollToAyah(1);
+    await scrollToAyah(4);
 
     await restartApp(services, 'quran');
 
