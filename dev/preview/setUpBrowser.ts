@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 import { setApiUrl } from '../devServices';
 import { runDevCommand } from '../panel/devControls';
@@ -9,7 +9,8 @@ declare global {
 }
 
 export function setUpBrowser(): void {
-  // The bottom sheet's input calls this method, which react-native-web lacks.
+  // react-native-web lacks these two methods.
+  Object.assign(Appearance, { setColorScheme: () => {} });
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
   // Unlike a phone, a browser scrolls a container with hidden overflow to reveal the focus.

@@ -20,7 +20,9 @@ export function Pager({ left, right, children }: PagerProps): ReactElement {
   return (
     <View style={styles.row}>
       <IconButton variant="tinted" icon={ChevronLeft} {...left} />
-      <View style={styles.content}>{children}</View>
+      <View aria-live="polite" style={styles.content}>
+        {children}
+      </View>
       <IconButton variant="tinted" icon={ChevronRight} {...right} />
     </View>
   );

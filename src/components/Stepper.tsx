@@ -27,14 +27,14 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.stepper}>
+    <View aria-live="polite" style={styles.stepper}>
       <IconButton
         icon={Minus}
         label={t('common.decrease', { label })}
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="title4" align="center" aria-live="polite" style={styles.value}>
+      <Text variant="title4" align="center" style={styles.value}>
         {formatValue(value)}
       </Text>
       <IconButton

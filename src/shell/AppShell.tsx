@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { AppNavigation } from '@/navigation/AppNavigation';
+import { darkColors } from '@/theme';
 
 import { ErrorFallback } from './ErrorFallback';
 import { MessageOverlay } from './MessageOverlay';
@@ -14,7 +16,7 @@ export function AppShell(): ReactElement {
   useLaunchTasks();
   useReminderScheduling();
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.root}>
       <ThemeProvider>
         <ErrorBoundary FallbackComponent={ErrorFallback}>
           <AppNavigation />
@@ -24,3 +26,6 @@ export function AppShell(): ReactElement {
     </GestureHandlerRootView>
   );
 }
+
+// The splash screen's colour, which shows until the navigator has resolved the launch link.
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: darkColors.night } });

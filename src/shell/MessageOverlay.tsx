@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { spacing } from '@/theme';
@@ -13,20 +13,16 @@ const BOTTOM_OFFSET = 64;
 export function MessageOverlay(): ReactElement {
   const contentPadding = useContentPadding();
   return (
-    <View style={[styles.overlay, contentPadding]}>
-      <ToastHost />
-      <StorageErrorBanner />
-    </View>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <View style={[styles.messages, contentPadding]}>
+        <ToastHost />
+        <StorageErrorBanner />
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: BOTTOM_OFFSET,
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
+  overlay: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  messages: { marginBottom: BOTTOM_OFFSET, gap: spacing.sm, pointerEvents: 'box-none' },
 });

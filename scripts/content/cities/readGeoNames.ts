@@ -2,6 +2,13 @@ import { z } from 'zod';
 
 import { readPackageFile } from '../sources/readPackageFile';
 
+/** Intl throws on a zone that the phone's own table lacks, so recent names get an older equivalent. */
+const OLDER_TIME_ZONE_NAMES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Nuuk': 'America/Godthab',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
 const FULLY_COVERED_COUNTRY_CODES = ['DE', 'AT', 'CH'];
 const MIN_POPULATION_ABROAD = 100_000;
 /** Historical, abandoned and destroyed places. */
@@ -22,7 +29,10 @@ const geoNameSchema = z.object({
   /** Unique within the country, or empty if unknown. */
   municipalityCode: z.string(),
   population: z.coerce.number(),
-  timeZone: z.string().min(1),
+  timeZone: z
+    .string()
+    .min(1)
+    .transform(name => OLDER_TIME_ZONE_NAMES[name] ?? name),
 });
 
 export type GeoName = z.infer<typeof geoNameSchema>;

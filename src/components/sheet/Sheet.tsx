@@ -10,10 +10,11 @@ import {
   use,
   useEffect,
   useEffectEvent,
+  useId,
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,6 +27,9 @@ import { SheetBackground } from './SheetBackground';
 import { SheetHandle } from './SheetHandle';
 import { OpenSheetCountContext } from './SheetHost';
 import { SheetSettledContext } from './SheetSettledContext';
+
+// On Android, an exit animation can crash while a list scrolls, as after a jump to a verse.
+const EXIT_ANIMATION = Platform.OS === 'ios' ? FadeOut.duration(150) : undefined;
 
 interface SheetProps {
   children: ReactNode;
@@ -54,6 +58,7 @@ export function Sheet({
   closesOnSwipe = true,
   contentKey,
 }: SheetProps): ReactElement {
+  const sheetId = useId();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const navigation = use(NavigationContext);
@@ -81,11 +86,13 @@ export function Sheet({
 
   return (
     <Portal>
+      {/* The portal's host has no keys, so it would reuse the previous sheet's state. */}
       <Animated.View
+        key={sheetId}
         role="dialog"
         aria-modal
         aria-label={title}
-        exiting={FadeOut.duration(150)}
+        exiting={EXIT_ANIMATION}
         style={StyleSheet.absoluteFill}
       >
         <SheetBackdrop animatedIndex={animatedIndex} dimsScreen={dimsScreen} onPress={onClose} />

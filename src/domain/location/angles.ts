@@ -3,7 +3,7 @@ export function convertToRadians(degrees: number): number {
 }
 
 /** Returns the equivalent angle from 0° up to, but excluding, 360°. */
-export function normalizeAngle(degrees: number): number {
+function normalizeAngle(degrees: number): number {
   return ((degrees % 360) + 360) % 360;
 }
 

@@ -64,7 +64,6 @@ export const topicSchema = z.object({
 });
 
 export type Topic = z.infer<typeof topicSchema>;
-export type TopicCategory = Topic['category'];
 export type TopicCard = z.infer<typeof cardSchema>;
 export type RootCard = z.infer<typeof rootCardSchema>;
 export type QuizCard = z.infer<typeof quizCardSchema>;

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { TIME_ICONS } from '@/components/prayer/timeIcons';
-import { Text } from '@/components/Text';
 import { TIME_NAMES } from '@/domain/prayer/types';
 
+import { CellText } from './CellText';
 import { useStyles } from './PrayerMonthScreen.styles';
 
 /** Hidden from screen readers, because each row names its times in full. */
@@ -19,9 +19,9 @@ export function ColumnHeadings(): ReactElement {
       {TIME_NAMES.map(name => (
         <View key={name} style={styles.cell}>
           <Icon icon={TIME_ICONS[name]} size={18} color="brandText" />
-          <Text variant="small" color="textTertiary" numberOfLines={1} adjustsFontSizeToFit>
+          <CellText variant="small" color="textTertiary">
             {t(`prayer.month.columns.${name}`)}
-          </Text>
+          </CellText>
         </View>
       ))}
     </View>

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
-import { Text } from '@/components/Text';
 import { formatWeekdayAndDate } from '@/domain/calendar/dates';
 import { type PrayerDay, TIME_NAMES } from '@/domain/prayer/types';
 import { formatZonedTime } from '@/domain/prayer/zonedTime';
 import { formatTimeName } from '@/i18n/formatTimeName';
 
+import { CellText } from './CellText';
 import { useStyles } from './PrayerMonthScreen.styles';
 
 interface DayRowProps extends Pick<ViewProps, 'onLayout'> {
@@ -39,27 +39,19 @@ export function DayRow({ day, timeZone, isToday, onLayout }: DayRowProps): React
       onLayout={onLayout}
       style={[styles.row, day.isRamadan && styles.ramadanRow, isToday && styles.todayRow]}
     >
-      <Text
-        variant="captionStrong"
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.dayCell}
-      >
+      <CellText variant="captionStrong" color={color} style={styles.dayCell}>
         {format(date, 'EEEEEE d.', { locale: de })}
-      </Text>
+      </CellText>
       {cells.map(({ name, time }) => (
-        <Text
+        <CellText
           key={name}
           variant={isToday ? 'captionStrong' : 'caption'}
           color={color}
           align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
           style={styles.cell}
         >
           {time}
-        </Text>
+        </CellText>
       ))}
     </View>
   );

@@ -39,7 +39,7 @@ export function MonthTimetable({ config }: { config: PrayerConfig }): ReactEleme
           }}
           right={{ label: t('prayer.month.next'), onPress: () => setMonth(addMonths(month, 1)) }}
         >
-          <Text variant="title3" align="center" aria-live="polite">
+          <Text variant="title3" align="center">
             {format(month, 'MMMM yyyy', { locale: de })}
           </Text>
         </Pager>

@@ -25,7 +25,7 @@ export function DayPager({ isoDate, onStep }: DayPagerProps): ReactElement {
         left={{ label: t('prayer.previousDay'), onPress: () => onStep(-1) }}
         right={{ label: t('prayer.nextDay'), onPress: () => onStep(1) }}
       >
-        <Text variant="rowTitle" align="center" aria-live="polite">
+        <Text variant="rowTitle" align="center">
           {formatWeekdayAndDate(parseISO(isoDate))}
         </Text>
         <Text variant="caption" color="textTertiary" align="center">

@@ -31,7 +31,7 @@ export function DhikrPicker(): ReactElement {
         <ArabicText size={26} align="center">
           {dhikr.arabic}
         </ArabicText>
-        <Text variant="title4" align="center" aria-live="polite">
+        <Text variant="title4" align="center">
           {dhikr.transliteration}
         </Text>
         <Text variant="caption" color="textTertiary" align="center">

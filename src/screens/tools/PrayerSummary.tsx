@@ -34,7 +34,12 @@ export function PrayerSummary({ config }: { config: PrayerConfig }): ReactElemen
           const isNext = prayer === next.prayer;
           const color = isNext ? 'onAccent' : 'onNight';
           return (
-            <View key={prayer} style={[styles.prayer, isNext && styles.nextPrayer]}>
+            // Android would flatten the view and lose its radius before it gets a background.
+            <View
+              key={prayer}
+              collapsable={false}
+              style={[styles.prayer, isNext && styles.nextPrayer]}
+            >
               <Text variant="caption" color={color}>
                 {t(`prayer.names.${prayer}`)}
               </Text>
