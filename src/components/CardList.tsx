@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
@@ -18,6 +19,7 @@ interface CardListProps<Item> extends FlashListProps<Item> {
 export function CardList<Item>({ scrollKey, ...listProps }: CardListProps<Item>): ReactElement {
   const contentPadding = useContentPadding();
   const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Route } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,6 +15,13 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
+
+  function selectTab({ key, name }: Route<string>): void {
+    // The focused tab's list scrolls to the top on this event.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}>
       <View role="tablist" style={styles.tabs}>
@@ -28,7 +36,7 @@ export function TabBar({
               aria-selected={focused}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={title}
-              onPress={() => navigation.navigate(route.name)}
+              onPress={() => selectTab(route)}
               style={styles.tab}
             >
               <View aria-hidden style={[styles.icon, focused && styles.focusedIcon]}>

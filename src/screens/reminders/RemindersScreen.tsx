@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Footer } from '@/components/Footer';
 import { LinkRow } from '@/components/LinkRow';
 import { ListGroup } from '@/components/ListGroup';
 import { Notice } from '@/components/Notice';
@@ -43,7 +44,6 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
     <Screen>
       <ScreenHeader title={t('reminders.title')} />
       <ScrollContent>
-        {notice && <Notice {...notice} />}
         <SectionLabel>{t('prayer.title')}</SectionLabel>
         {!hasLocation && (
           <Notice
@@ -88,6 +88,11 @@ export function RemindersScreen({ navigation }: StackScreenProps<'Reminders'>): 
           {t('reminders.description')}
         </Text>
       </ScrollContent>
+      {notice && (
+        <Footer>
+          <Notice {...notice} />
+        </Footer>
+      )}
       {isEnteringTime && (
         <InputSheet
           title={t('reminders.time.title')}
