@@ -88,11 +88,17 @@ describe('restoreInitialVowel on all words', () => {
     );
   });
 
-  it('changes only two jussives among the words without an initial alif wasla', () => {
+  it('changes only two jussives and two articles among the words without an alif wasla', () => {
     const changedWords = words.filter(
       ({ arabic, entry }) => !arabic.startsWith(ALIF_WASLA) && restoreInitialVowel(entry) !== entry,
     );
 
-    expect(changedWords.map(({ entry }) => entry)).toEqual(['lyaqṭa‘', 'lyaqḍū']);
+    expect(changedWords.map(({ entry }) => entry)).toEqual([
+      'lyaqṭa‘',
+      'lyaqḍū',
+      // 26:176 and 38:13 write this article without its alif.
+      'l-aykati',
+      'l-aykati',
+    ]);
   });
 });
