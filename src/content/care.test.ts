@@ -12,6 +12,7 @@ const QUERIES = parse(
 const ORDINARY_ASSESSMENT = {
   isCrisis: false,
   isPossibleCrisisPrefix: false,
+  isUnfinishedCrisisPhrase: false,
   situation: null,
   asksForRuling: false,
 };
@@ -96,6 +97,7 @@ describe('a crisis query', () => {
       expect(assessQuery(query)).toEqual({
         isCrisis: true,
         isPossibleCrisisPrefix: true,
+        isUnfinishedCrisisPhrase: false,
         situation: null,
         asksForRuling: false,
       });

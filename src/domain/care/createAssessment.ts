@@ -14,14 +14,23 @@ export function createAssessment(query: string, content: CareContent): QueryAsse
     .filter(word => word !== '' && !content.fillerWords.includes(word));
 
   if (isCrisisQuery(words, content.crisis)) {
-    return { isCrisis: true, isPossibleCrisisPrefix: true, situation: null, asksForRuling: false };
+    return {
+      isCrisis: true,
+      isPossibleCrisisPrefix: true,
+      isUnfinishedCrisisPhrase: false,
+      situation: null,
+      asksForRuling: false,
+    };
   }
 
   const tokens = createTokens(words);
   const asksForRuling = matchesPhraseList(tokens, content.ruling);
+  const isPossibleCrisisPrefix = isCrisisPrefix(words, content.crisis);
   return {
     isCrisis: false,
-    isPossibleCrisisPrefix: isCrisisPrefix(words, content.crisis),
+    isPossibleCrisisPrefix,
+    isUnfinishedCrisisPhrase:
+      isPossibleCrisisPrefix && !isCrisisPrefix(words.slice(-1), content.crisis),
     situation: findSituation(tokens, content, asksForRuling),
     asksForRuling,
   };

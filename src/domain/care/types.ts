@@ -65,6 +65,8 @@ export interface QueryAssessment {
   isCrisis: boolean;
   /** True for a half-typed crisis query, and for a complete one. */
   isPossibleCrisisPrefix: boolean;
+  /** True when that prefix spans several words, as in "ich will mich tö". */
+  isUnfinishedCrisisPhrase: boolean;
   situation: LifeSituation | null;
   asksForRuling: boolean;
 }

@@ -37,12 +37,13 @@ export function ResultList({
   const styles = useStyles();
   const colors = useColors();
   const { translation, isSemanticSearchEnabled } = useAppStore('settings', state => state);
-  const { situation, asksForRuling, isPossibleCrisisPrefix } = assessment;
+  const { situation, asksForRuling, isPossibleCrisisPrefix, isUnfinishedCrisisPhrase } = assessment;
   const isLookup = localResults.length > 0 && localResults.every(isDirectMatch);
   const asksServer = isSemanticSearchEnabled && !isLookup && !isPossibleCrisisPrefix;
   const { isPending, verses: meaningVerses } = useMeaningSearch(asksServer ? query : null);
   const groups = groupResults({
-    localResults,
+    // The words of such a phrase match verses about killing and death.
+    localResults: isUnfinishedCrisisPhrase ? localResults.filter(isDirectMatch) : localResults,
     situationVerses: situation?.verses ?? [],
     meaningVerses,
     isMeaningPending: isPending,
@@ -65,11 +66,11 @@ export function ResultList({
       ListHeaderComponent={
         <View style={styles.notices}>
           {asksForRuling && <Notice message={t('search.noRulings')} />}
-          {situation?.linksToHelp && <CrisisHelpLink />}
+          {(situation?.linksToHelp || isUnfinishedCrisisPhrase) && <CrisisHelpLink />}
         </View>
       }
       ListEmptyComponent={
-        isPending ? null : (
+        isPending || isUnfinishedCrisisPhrase ? null : (
           <EmptyState
             icon={SearchX}
             title={t('search.noResults')}

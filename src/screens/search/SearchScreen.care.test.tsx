@@ -63,6 +63,23 @@ describe('a crisis query', () => {
     expect(screen.getByText(CRISIS_HEADING)).toBeOnTheScreen();
   });
 
+  it('lists no keyword result for an unfinished phrase, and links to help', async () => {
+    await renderSearch();
+
+    await enterQuery('mich töt');
+
+    expect(screen.queryByText('Stichwort')).toBeNull();
+    expect(screen.getByRole('link', { name: 'Hilfe in einer Krise' })).toBeOnTheScreen();
+  });
+
+  it('keeps the keyword results when only the last letters could begin a crisis word', async () => {
+    await renderSearch();
+
+    await enterQuery('Friede se');
+
+    expect(screen.getAllByText('Stichwort')).not.toHaveLength(0);
+  });
+
   it.each(['ich möchte sterben', 'mich umbri'])('is neither sent nor stored: "%s"', async query => {
     const { api } = await renderSearch({ settings: { isAnalyticsEnabled: true } });
 
