@@ -1,4 +1,5 @@
 import { clickButton } from '../support/openApp';
+import { createBerlinData } from '../support/storedData';
 import { defineScene } from './defineScene';
 
 defineScene('settings', { path: 'settings', isMain: true });
@@ -15,3 +16,15 @@ defineScene('terms', { path: 'terms' });
 defineScene('imprint', { path: 'imprint' });
 defineScene('storage-corrupt', { stored: { collection: '{"version":1,"da' } });
 defineScene('storage-newer-version', { stored: { collection: '{"version":9,"data":{}}' } });
+defineScene('storage-full', {}, async page => {
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('simulated full disk');
+    };
+  });
+  await clickButton(page, 'Lesezeichen setzen');
+});
+defineScene('render-error', {
+  path: 'prayer-times',
+  stored: createBerlinData({ timeZone: 'Unknown/Zone' }),
+});

@@ -33,6 +33,7 @@ async function tapCounter(page, clickCount) {
 }
 
 defineScene('tools', { path: 'tools', stored, isMain: true });
+defineScene('tools-ramadan', { path: 'tools', stored, now: '2027-02-20T16:30:00+01:00' });
 defineScene('tools-without-location', { path: 'tools' });
 defineScene('prayer-times', {
   path: 'prayer-times',
