@@ -25,7 +25,7 @@ test('the bookmark 2:282 opens at the top of the Reader after a reload at size 3
   await clickButton(page, 'Vers öffnen');
   await getVerseButton(page, 282).click();
   await clickButton(page, 'Lesezeichen setzen');
-  await page.getByText('In deiner Sammlung gespeichert').waitFor();
+  await page.getByText('Zu deiner Sammlung hinzugefügt').waitFor();
 
   await page.goto('/');
   await clickButton(page, 'Meine Sammlung');

@@ -176,9 +176,9 @@ it('leads from an unknown link to Today', async () => {
 it('hides a toast after two seconds', async () => {
   await renderApp();
   await pressButton('Lesezeichen setzen');
-  await screen.findByText('In deiner Sammlung gespeichert');
+  await screen.findByText('Zu deiner Sammlung hinzugefügt');
 
   await advanceTime(2000);
 
-  expect(screen.queryByText('In deiner Sammlung gespeichert')).toBeNull();
+  expect(screen.queryByText('Zu deiner Sammlung hinzugefügt')).toBeNull();
 });

@@ -4,7 +4,7 @@ export const collection = {
     tabs: { verse: 'Verse', dua: 'Duas', topic: 'Themen', lists: 'Listen' },
     addBookmark: 'Lesezeichen setzen',
     deleteBookmark: 'Lesezeichen löschen',
-    saved: 'In deiner Sammlung gespeichert',
+    saved: 'Zu deiner Sammlung hinzugefügt',
     deleted: 'Lesezeichen gelöscht',
     limitReached:
       'Deine Sammlung fasst höchstens {{limit, number}} Lesezeichen. Lösche eines, um Platz zu schaffen.',
@@ -64,7 +64,7 @@ export const collection = {
     tooLong: 'Die Notiz hat {{length}} Zeichen. Kürze sie auf {{limit}}.',
     unsaved: 'Deine Notiz ist noch nicht gespeichert.',
     discard: 'Änderungen verwerfen',
-    saved: 'Notiz in deiner Sammlung gespeichert',
+    saved: 'Notiz in deine Sammlung übernommen',
   },
   backup: {
     title: 'Sicherung',

@@ -48,7 +48,7 @@ export const prayer = {
       spokenToday: 'Heute, {{date}}',
       columns: {
         fajr: 'Fad.',
-        sunrise: 'Sonne',
+        sunrise: 'Aufg.',
         dhuhr: 'Dhuhr',
         asr: 'Asr',
         maghrib: 'Magh.',
