@@ -8,7 +8,7 @@ it.each([
 });
 
 it('formats the weekday and date in German', () => {
-  expect(formatWeekdayAndDate(new Date('2027-01-09T12:00'))).toBe('Samstag, 9. Januar');
+  expect(formatWeekdayAndDate(new Date('2027-01-09T12:00'))).toBe('Samstag, 9.\u00A0Januar');
 });
 
 it.each([

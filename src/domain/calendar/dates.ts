@@ -6,9 +6,9 @@ export function formatIsoDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }
 
-/** Returns a date such as "Samstag, 9. Januar". */
+/** Returns a date such as "Samstag, 9. Januar", with a no-break space before the month. */
 export function formatWeekdayAndDate(date: Date): string {
-  return format(date, 'EEEE, d. MMMM', { locale: de });
+  return format(date, 'EEEE, d.\u00A0MMMM', { locale: de });
 }
 
 /** Returns the ISO week, such as "2026-W53". These strings sort chronologically. */
