@@ -157,7 +157,9 @@ describe('timetable', () => {
 
     await pressButton('Nächster Monat');
 
-    expect(listRowLabels().find(label => label.includes('Iftar'))).toMatch(/^Montag, 8. Februar/);
+    expect(listRowLabels().find(label => label.includes('Iftar'))).toMatch(
+      /^Montag, 8.\u00A0Februar/,
+    );
   });
 });
 
